@@ -1,0 +1,46 @@
+const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
+
+const UNTRANSPILED_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "standard-navigation",
+  "firebase",
+  "@firebase",
+  "@sentry",
+  "@shopify/flash-list",
+];
+
+function createNodeProject(displayName, testMatch) {
+  return {
+    displayName,
+    testMatch,
+    testEnvironment: "node",
+    moduleNameMapper,
+    transform: { "\\.tsx?$": ["@swc/jest", { jsc: { target: "es2022" } }] },
+  };
+}
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/**/*.test.tsx"],
+    resolver: "react-native-worklets/jest/resolver.js",
+    moduleNameMapper,
+    setupFilesAfterEnv: ["<rootDir>/test/support/setupPhone.ts"],
+    transform: { "\\.mjs$": "babel-jest" },
+    transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")}))`],
+  };
+}
+
+module.exports = {
+  testTimeout: 90_000,
+  projects: [
+    createNodeProject("unit", ["<rootDir>/**/*.test.ts", "!<rootDir>/test/server/**"]),
+    createNodeProject("server", ["<rootDir>/test/server/**/*.test.ts"]),
+    createPhoneProject("ios"),
+    createPhoneProject("android"),
+  ],
+};

@@ -1,0 +1,29 @@
+import type { TextStyle } from "react-native";
+
+export const fontFamilies = {
+  regular: "Nunito_500Medium",
+  bold: "Nunito_700Bold",
+  heavy: "Nunito_900Black",
+};
+
+export const textVariants = {
+  display: { fontFamily: fontFamilies.heavy, fontSize: 44, lineHeight: 54 },
+  hero: { fontFamily: fontFamilies.heavy, fontSize: 28, lineHeight: 36 },
+  title: { fontFamily: fontFamilies.heavy, fontSize: 24, lineHeight: 31 },
+  section: {
+    fontFamily: fontFamilies.heavy,
+    fontSize: 18,
+    lineHeight: 24,
+    letterSpacing: 0.4,
+    textTransform: "uppercase",
+  },
+  subtitle: { fontFamily: fontFamilies.bold, fontSize: 18, lineHeight: 24 },
+  bodyLarge: { fontFamily: fontFamilies.regular, fontSize: 19, lineHeight: 27 },
+  body: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 22 },
+  bodyBold: { fontFamily: fontFamilies.bold, fontSize: 16, lineHeight: 22 },
+  caption: { fontFamily: fontFamilies.regular, fontSize: 14, lineHeight: 19 },
+  captionBold: { fontFamily: fontFamilies.bold, fontSize: 14, lineHeight: 19 },
+  label: { fontFamily: fontFamilies.bold, fontSize: 12, lineHeight: 17 },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof textVariants;
