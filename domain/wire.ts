@@ -96,6 +96,8 @@ export interface Entitlement {
   inTrial: boolean;
 }
 
+export const NO_ENTITLEMENT: Entitlement = { isPro: false, expiresAt: null, inTrial: false };
+
 export function toPantryEntry(item: FoodItem): PantryEntry {
   const { id, name, category, quantity, location, expiresOn, estValue, portions } = item;
   const entry = { id, name, category, quantity, location, expiresOn, estValue };

@@ -1,0 +1,97 @@
+import { CALL_TIMEOUT_MS } from "@/domain/limits";
+import { withTimeout } from "@/domain/timeout";
+import { FAILURE_REASONS } from "@/domain/wire";
+import { BackendError, type Backend } from "@/services/backend";
+import type { KeyValueStorage } from "@/services/keyValueStorage";
+
+import { createIdentityStore } from "./identities";
+import type { Session, SessionOptions } from "./session";
+
+export interface FirebaseBackendOptions extends SessionOptions {
+  storage: KeyValueStorage;
+}
+
+interface CallableError {
+  code?: string;
+  details?: { reason?: string };
+}
+
+function toBackendError(error: unknown): BackendError {
+  if (error instanceof BackendError) return error;
+  const { code, details } = (error ?? {}) as CallableError;
+  if (code === "functions/deadline-exceeded") return new BackendError("timeout");
+  const reason = FAILURE_REASONS.find((candidate) => candidate === details?.reason);
+  return new BackendError(reason ?? "network");
+}
+
+/** The SDK's own timeout excludes sign-in and token refresh, so the deadline is applied here. */
+async function withDeadline<Result>(operation: Promise<Result>): Promise<Result> {
+  try {
+    return await withTimeout(operation, CALL_TIMEOUT_MS, () => new BackendError("timeout"));
+  } catch (error) {
+    throw toBackendError(error);
+  }
+}
+
+/** Creates the backend without loading the Firebase SDK; the first call loads it. */
+export function createFirebaseBackend(options: FirebaseBackendOptions): Backend {
+  const identities = createIdentityStore(options.storage);
+  const sessionsByGeneration = new Map<number, Promise<Session>>();
+
+  function getSession(generation: number): Promise<Session> {
+    let session = sessionsByGeneration.get(generation);
+    if (!session) {
+      session = import("./session").then(({ openSession }) =>
+        openSession(`crispling-${generation}`, options),
+      );
+      session.catch(() => sessionsByGeneration.delete(generation));
+      sessionsByGeneration.set(generation, session);
+    }
+    return session;
+  }
+
+  async function getCurrentSession(): Promise<Session> {
+    return getSession((await identities.read()).current);
+  }
+
+  async function call<Response>(name: string, request: object): Promise<Response> {
+    const deadline = performance.now() + CALL_TIMEOUT_MS;
+    const { current } = await identities.read();
+    const session = await getSession(current);
+    await session.signIn();
+    // After a slow sign-in, send nothing for a caller that timed out or an identity now retired.
+    if (performance.now() >= deadline) throw new BackendError("timeout");
+    if ((await identities.read()).current !== current) throw new BackendError("network");
+    return session.call(name, request);
+  }
+
+  async function deleteIdentity(generation: number): Promise<void> {
+    await (await getSession(generation)).destroy();
+    sessionsByGeneration.delete(generation);
+    await identities.removeRetired(generation);
+  }
+
+  async function deleteRetiredIdentities(): Promise<void> {
+    const { retired } = await identities.read();
+    const results = await Promise.allSettled(retired.map(deleteIdentity));
+    const failure = results.find((result) => result.status === "rejected");
+    if (failure) throw failure.reason;
+  }
+
+  let lastDeletion = Promise.resolve();
+
+  return {
+    signIn: () => withDeadline(getCurrentSession().then((session) => session.signIn())),
+    analyzePhoto: (request) => withDeadline(call("analyzePhoto", request)),
+    generateRescue: (request) => withDeadline(call("generateRescue", request)),
+    generatePlan: (request) => withDeadline(call("generatePlan", request)),
+    syncEntitlement: () => withDeadline(call("syncEntitlement", {})),
+    retireIdentity: () => withDeadline(identities.retireCurrent()),
+    hasRetiredIdentities: async () => (await withDeadline(identities.read())).retired.length > 0,
+    deleteRetiredIdentities() {
+      // Deletions run in sequence, so that no session is destroyed twice.
+      lastDeletion = lastDeletion.then(deleteRetiredIdentities, deleteRetiredIdentities);
+      return withDeadline(lastDeletion);
+    },
+  };
+}
