@@ -1,0 +1,51 @@
+/**
+ * Parts are drawn in body coordinates: the origin is the centre of the bulb, which spans -55..55
+ * horizontally and -48..50 vertically. `STAGE_GEOMETRY` maps those onto the square canvas.
+ */
+import type { CosmeticId } from "@/domain/cosmetics";
+import type { Mood } from "@/domain/mascotMood";
+import type { Stage } from "@/domain/model";
+
+export interface PipAppearance {
+  stage: Stage;
+  mood: Mood;
+  cosmeticId?: CosmeticId | null;
+}
+
+interface StageGeometry {
+  /** Canvas y of the body origin. */
+  centerY: number;
+  scale: number;
+  /** Additional horizontal scale of the bulb and of whatever wraps around it. */
+  girth: number;
+  shadowRadius: number;
+}
+
+export const CANVAS_SIZE = 200;
+export const CANVAS_CENTER_X = CANVAS_SIZE / 2;
+export const CANVAS_GROUND_Y = 188;
+
+export const CROWN_Y = -44;
+export const EYE_Y = -5;
+export const EYE_OFFSET_X = 20;
+export const MOUTH_Y = 13;
+
+export const STAGE_GEOMETRY: Record<Stage, StageGeometry> = {
+  1: { centerY: 133, scale: 0.84, girth: 0.94, shadowRadius: 42 },
+  2: { centerY: 137, scale: 0.88, girth: 0.92, shadowRadius: 42 },
+  3: { centerY: 128, scale: 1.04, girth: 1.06, shadowRadius: 54 },
+  4: { centerY: 130, scale: 1, girth: 1, shadowRadius: 70 },
+  5: { centerY: 119, scale: 0.94, girth: 1, shadowRadius: 36 },
+};
+
+export function getBodyTransform(stage: Stage): string {
+  const { centerY, scale } = STAGE_GEOMETRY[stage];
+  return `translate(${CANVAS_CENTER_X} ${centerY}) scale(${scale})`;
+}
+
+export function getGirthTransform(stage: Stage): string {
+  return `scale(${STAGE_GEOMETRY[stage].girth} 1)`;
+}
+
+/** Horizontal scale factors that draw a part on the viewer's left and right. */
+export const SIDES = [-1, 1] as const;

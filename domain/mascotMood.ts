@@ -1,0 +1,10 @@
+export const MOODS = [
+  "happy",
+  "hungry",
+  "worried",
+  "asleep",
+  "curious",
+  "delighted",
+  "eating",
+] as const;
+export type Mood = (typeof MOODS)[number];
