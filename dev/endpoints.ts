@@ -31,3 +31,6 @@ export function getPort(service: Service): number {
 export function getOrigin(service: Service, host = LOOPBACK_HOST): string {
   return `http://${host}:${getPort(service)}`;
 }
+
+/** Request header with an ISO 8601 instant. The dev functions use it as the time of that call. */
+export const CLOCK_HEADER = "x-dev-now";

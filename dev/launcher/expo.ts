@@ -1,0 +1,49 @@
+import { once } from "node:events";
+
+import compression from "compression";
+import express, { static as serveStatic } from "express";
+
+import { getPort, LOOPBACK_HOST } from "../endpoints";
+import { createOutputDirectory, createTempDirectoryVariables } from "./paths";
+import { runCommands, startServerProcess, type Command } from "./processes";
+
+const READY_MESSAGE = "Waiting on http";
+
+function createExpoCommand(name: string, args: string[]): Command {
+  const env = {
+    ...createTempDirectoryVariables(),
+    EXPO_OFFLINE: "1",
+    EXPO_NO_TELEMETRY: "1",
+    EXPO_UNSTABLE_HEADLESS: "1",
+    BROWSER: "none",
+  };
+  return {
+    name,
+    executable: process.execPath,
+    args: [require.resolve("expo/bin/cli"), ...args],
+    env,
+  };
+}
+
+/** Starts Metro for the dev entry point, and resolves when it accepts requests. */
+export function startExpo(): Promise<void> {
+  const command = createExpoCommand("Expo", ["start", "dev", "--port", String(getPort("app"))]);
+  return new Promise((resolve) => {
+    startServerProcess(command, (line) => {
+      if (line.includes(READY_MESSAGE)) resolve();
+      else if (line.trim()) console.log(line);
+    });
+  });
+}
+
+/** Exports an optimised web build of the dev entry point, and serves it on the app's port. */
+export async function serveWebBuild(): Promise<void> {
+  const outputDirectory = createOutputDirectory("web");
+  const args = ["export", "--platform", "web", "--output-dir", outputDirectory, "dev"];
+  await runCommands([createExpoCommand("web export", args)]);
+  const server = express()
+    .use(compression(), serveStatic(outputDirectory))
+    .use((_request, response) => response.sendFile("index.html", { root: outputDirectory }))
+    .listen(getPort("app"), LOOPBACK_HOST);
+  await once(server, "listening");
+}
