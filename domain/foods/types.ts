@@ -103,6 +103,73 @@ export type FoodRisk =
 /** The strictest diet that allows the food. */
 export type DietClass = "vegan" | "vegetarian" | "pescatarian" | "omnivore";
 
+export type FreezerMethod =
+  | "aromatic"
+  | "avocado"
+  | "bag"
+  | "baked"
+  | "baked-meal"
+  | "banana"
+  | "berry"
+  | "blanch"
+  | "bread"
+  | "butter"
+  | "citrus"
+  | "cook-first"
+  | "cooked-meat"
+  | "cooked-rice"
+  | "cooked-starch"
+  | "cream"
+  | "crumble"
+  | "cubes"
+  | "dough"
+  | "egg"
+  | "flatbread"
+  | "fresh-pasta"
+  | "grate"
+  | "greens"
+  | "juice"
+  | "liquid"
+  | "meal"
+  | "milk"
+  | "mince"
+  | "potato"
+  | "raw-fish"
+  | "raw-meat"
+  | "rolls"
+  | "slice"
+  | "sliced-fruit"
+  | "slices"
+  | "soft-herb"
+  | "squash"
+  | "tofu"
+  | "tomato"
+  | "tub"
+  | "woody-herb"
+  | "wrap"
+  | "yogurt";
+
+export type FreezerRefusal =
+  | "already-frozen"
+  | "delicate"
+  | "dressed"
+  | "drink"
+  | "fizzy"
+  | "live-shellfish"
+  | "long-life"
+  | "rubbery"
+  | "sealed-tin"
+  | "splits"
+  | "unknown"
+  | "unknown-sauce"
+  | "watery";
+
+/** The fields of an item that identify its food. */
+export interface NamedItem {
+  name: string;
+  category?: Category;
+}
+
 export interface Food {
   /** Stable kebab-case identifier. */
   id: string;
@@ -122,4 +189,23 @@ export interface Food {
   openedDays?: number;
   /** Absent when the food should not be frozen. */
   frozenDays?: number;
+  /** USDA FoodKeeper product behind the storage times. Absent when all are our own estimates. */
+  usdaId?: number;
+  freezing: FreezerMethod | FreezerRefusal;
+  /** Foods that this one is directly a kind of: "ground-meat" and "beef" for ground beef. */
+  familyIds: readonly string[];
+  /** Foods that this one is usually made from: "pork" for bacon. Not a full ingredient list. */
+  ingredientIds: readonly string[];
+  /** True for a class of foods ("Cheese", "Leftovers") rather than a product to buy. */
+  isGeneric: boolean;
+  /** True when recipes vary too much for `allergens` and `ingredientIds` to be complete. */
+  hasUnknownIngredients: boolean;
+  /** Weight of one portion, where it differs from the role's. */
+  portionGrams?: number;
+  /** Weight of one piece, where it differs from the role's. */
+  pieceGrams?: number;
+  /** Weight of a usual pack, where it differs from the role's. */
+  packGrams?: number;
+  /** Whether one dish uses up a pack, where that differs from the role's rule. */
+  isSingleUse?: boolean;
 }

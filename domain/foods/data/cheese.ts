@@ -1,0 +1,136 @@
+import type { FoodGroup } from "./types";
+
+export const CHEESE: FoodGroup[] = [
+  {
+    defaults: {
+      category: "dairy",
+      role: "melting-cheese",
+      emoji: "🧀",
+      diet: "vegetarian",
+      allergens: ["milk"],
+      familyIds: ["cheese"],
+      freezing: "grate",
+      days: { usdaId: 3, fridge: 180, opened: 21, frozen: 180 },
+    },
+    rows: [
+      [
+        "Cheese",
+        {
+          familyIds: [],
+          isGeneric: true,
+          days: { usdaId: 3, opened: 21, frozen: 180, own: { fridge: 21 } },
+        },
+      ],
+      ["Cheddar, red leicester, double gloucester, cathedral city"],
+      ["Swiss cheese, emmental, emmentaler, jarlsberg"],
+      ["Gruyère, comte, raclette, fontina", { diet: "omnivore" }],
+      ["Gouda, edam, havarti"],
+      ["Monterey Jack, pepper jack, colby, colby jack, jack cheese, muenster"],
+      ["Provolone, scamorza"],
+      ["Mozzarella, bocconcini, mozz, oaxaca", { days: { fridge: 7, opened: 3, frozen: 90 } }],
+      [
+        "Shredded cheese, grated cheese, cheese blend, pizza cheese",
+        { freezing: "bag", days: { usdaId: 5, fridge: 30, frozen: 90, own: { opened: 7 } } },
+      ],
+      [
+        "Sliced cheese, cheese slices, american cheese, processed cheese, cheese singles, kraft singles, velveeta",
+        { freezing: "rubbery", pieceGrams: 20, days: { usdaId: 6, fridge: 21 } },
+      ],
+    ],
+  },
+  {
+    defaults: {
+      category: "dairy",
+      role: "hard-cheese",
+      emoji: "🧀",
+      diet: "omnivore",
+      allergens: ["milk"],
+      familyIds: ["cheese"],
+      freezing: "grate",
+      days: { usdaId: 3, fridge: 180, opened: 21, frozen: 180 },
+    },
+    rows: [
+      ["Parmesan, parmigiano, parmigiano reggiano, grana padano, parm"],
+      ["Pecorino, romano, pecorino romano"],
+      ["Hard cheese, manchego, asiago"],
+    ],
+  },
+  {
+    defaults: {
+      category: "dairy",
+      role: "crumbly-cheese",
+      emoji: "🧀",
+      diet: "vegetarian",
+      allergens: ["milk"],
+      familyIds: ["cheese"],
+      freezing: "crumble",
+    },
+    rows: [
+      ["Feta, salad cheese, greek cheese", { days: { fridge: 30, opened: 5, frozen: 90 } }],
+      ["Goat cheese, chevre", { days: { usdaId: 7, fridge: 7, frozen: 180 } }],
+      [
+        "Blue cheese, stilton, gorgonzola, roquefort",
+        { diet: "omnivore", days: { fridge: 14, opened: 7, frozen: 90 } },
+      ],
+      ["Queso fresco, cotija, queso blanco", { days: { fridge: 14, opened: 5, frozen: 60 } }],
+    ],
+  },
+  {
+    defaults: {
+      category: "dairy",
+      role: "soft-cheese",
+      emoji: "🧀",
+      diet: "vegetarian",
+      allergens: ["milk"],
+      familyIds: ["cheese"],
+      freezing: "splits",
+    },
+    rows: [
+      [
+        "Cream cheese, soft cheese, philadelphia, cheese spread, boursin, laughing cow, dairylea",
+        { days: { usdaId: 10, fridge: 14, own: { opened: 7 } } },
+      ],
+      ["Cottage cheese", { days: { usdaId: 9, fridge: 14, opened: 7 } }],
+      ["Ricotta", { days: { usdaId: 490, fridge: 14, opened: 7 } }],
+      ["Mascarpone", { days: { fridge: 14, opened: 3 } }],
+      ["Quark, labneh, curd cheese, tvorog", { days: { usdaId: 546, fridge: 7 } }],
+    ],
+  },
+  {
+    defaults: {
+      category: "dairy",
+      role: "grilling-cheese",
+      emoji: "🧀",
+      diet: "vegetarian",
+      allergens: ["milk"],
+      familyIds: ["cheese"],
+      freezing: "wrap",
+    },
+    rows: [
+      ["Halloumi, grilling cheese", { days: { fridge: 60, opened: 3, frozen: 180 } }],
+      ["Paneer", { days: { fridge: 14, opened: 3, frozen: 90 } }],
+    ],
+  },
+  {
+    defaults: {
+      category: "dairy",
+      role: "none",
+      emoji: "🧀",
+      diet: "vegetarian",
+      allergens: ["milk"],
+      familyIds: ["cheese"],
+      freezing: "wrap",
+      packGrams: 400,
+    },
+    rows: [
+      ["Brie", { days: { usdaId: 7, fridge: 7, frozen: 180 } }],
+      ["Camembert", { days: { usdaId: 7, fridge: 7, frozen: 180 } }],
+      ["Burrata", { freezing: "splits", days: { fridge: 3, opened: 1 } }],
+      [
+        "String cheese, cheese sticks, babybel, cheese strings",
+        { freezing: "rubbery", pieceGrams: 100, days: { fridge: 30 } },
+      ],
+      ["Cheese curds", { days: { usdaId: 628, fridge: 14, frozen: 120 } }],
+    ],
+  },
+];

@@ -1,0 +1,38 @@
+import type { Food } from "../types";
+
+/** Storage times in days. */
+interface StorageDays {
+  /** Unopened, in the fridge. Defaults to `room`. */
+  fridge?: number;
+  /** Unopened, in the pantry or on the counter. Absent when the food must be chilled. */
+  room?: number;
+  /** After opening or cutting. */
+  opened?: number;
+  frozen?: number;
+}
+
+/**
+ * With `usdaId`, the figures are the low end of that USDA FoodKeeper product's ranges, and `own`
+ * holds our estimates that replace or complete them. Without it, every figure is our estimate.
+ */
+export interface SourcedDays extends StorageDays {
+  usdaId?: number;
+  own?: StorageDays;
+}
+
+type DerivedField =
+  "id" | "name" | "aliases" | "shelfDays" | "openedDays" | "frozenDays" | "usdaId";
+
+type FoodTraits = Partial<Omit<Food, DerivedField>> & { days?: SourcedDays };
+
+/**
+ * `names` is comma-separated: the US name, then its aliases. The id is the kebab-case of the US
+ * name, so changing that name changes the id. Each trait replaces the group's default.
+ */
+export type FoodRow = [names: string, traits?: FoodTraits];
+
+export interface FoodGroup {
+  /** Unless stated, a food is fresh, vegan and has no allergens. */
+  defaults: FoodTraits & Pick<Food, "category" | "role" | "emoji" | "freezing">;
+  rows: FoodRow[];
+}

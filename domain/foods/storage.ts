@@ -1,0 +1,107 @@
+/** Shelf life and food-safety limits. */
+import { addDaysToDate, type LocalDate } from "../dates";
+import type { Category, Location } from "../model";
+import { findItemFood } from "./findFood";
+import { parseName } from "./parseName";
+import type { Food, FoodRisk, NamedItem } from "./types";
+import { isRawWord } from "./vocabulary";
+import { createWordTest } from "./words";
+
+/** Longest published fridge life: the UK Food Standards Agency's for rice, else the USDA's. */
+const MAX_DAYS_BY_RISK: Record<FoodRisk, number> = {
+  "raw-poultry": 2,
+  "raw-mince": 2,
+  "raw-meat": 5,
+  "raw-fish": 2,
+  "raw-egg": 35,
+  leftovers: 4,
+  "cooked-rice": 1,
+};
+
+/** The strictest risk in each category, assumed for a food that the catalogue lacks. */
+const RISK_BY_CATEGORY: Partial<Record<Category, FoodRisk>> = {
+  meat: "raw-poultry",
+  fish: "raw-fish",
+  cooked: "leftovers",
+};
+
+/** Days after opening, for a food that has no figure of its own. */
+const OPENED_DAYS_BY_CATEGORY: Record<Category, number> = {
+  produce: 4,
+  dairy: 7,
+  meat: 3,
+  fish: 2,
+  bakery: 5,
+  cooked: 3,
+  other: 14,
+};
+
+const isPreservedWord = createWordTest("can canned jarred dried cured pickled frozen jerky");
+
+function isPerishableCategory(category: Category | undefined): boolean {
+  return category !== undefined && (category === "dairy" || category in RISK_BY_CATEGORY);
+}
+
+/** Returns the default days left for `food` when it is added to `location`. */
+export function getShelfDays(food: Food, location: Location): number {
+  // Out of the fridge, produce wilts within a day, and other chilled food is unsafe within hours.
+  return food.shelfDays[location] ?? (food.category === "produce" ? 1 : 0);
+}
+
+function findRisk(item: NamedItem, location: Location): FoodRisk | undefined {
+  const food = findItemFood(item);
+  if (food?.form === "frozen") return undefined;
+  if (food?.risk) return food.risk;
+  const { words } = parseName(item.name);
+  const categoryRisk = item.category && RISK_BY_CATEGORY[item.category];
+  if (words.some(isRawWord)) return categoryRisk;
+  if (words.some(isPreservedWord) || location === "pantry") return undefined;
+  // Cooking makes leftovers of any food, including one that has no cooked entry, such as tofu.
+  const isCookedAtHome = item.category === "cooked" && food?.form !== "cooked";
+  return !food || isCookedAtHome ? categoryRisk : undefined;
+}
+
+/** Shortens `daysLeft` to the published limit for a risky food. It never lengthens it. */
+export function clampDaysLeft(item: NamedItem & { daysLeft: number }, location: Location): number {
+  const risk = findRisk(item, location);
+  return risk ? Math.min(item.daysLeft, MAX_DAYS_BY_RISK[risk]) : item.daysLeft;
+}
+
+function getOpenedDays(item: NamedItem): number | undefined {
+  const food = findItemFood(item);
+  if (food?.openedDays !== undefined) return food.openedDays;
+  const isUnaffected =
+    food &&
+    (food.freezing === "long-life" ||
+      food.form === "frozen" ||
+      food.role === "egg" ||
+      food.role === "butter");
+  if (isUnaffected) return undefined;
+  const categoryDays = OPENED_DAYS_BY_CATEGORY[food?.category ?? item.category ?? "other"];
+  return clampDaysLeft({ ...item, daysLeft: categoryDays }, "fridge");
+}
+
+/** Returns the expiry of `item` if it is opened `today`; never later than `item.expiresOn`. */
+export function getOpenedExpiry(
+  item: NamedItem & { expiresOn: LocalDate },
+  today: LocalDate,
+): LocalDate {
+  const openedDays = getOpenedDays(item);
+  if (openedDays === undefined) return item.expiresOn;
+  const openedExpiry = addDaysToDate(today, openedDays);
+  return openedExpiry < item.expiresOn ? openedExpiry : item.expiresOn;
+}
+
+/** Returns a warning for the user when `item` needs chilling and is not in the fridge. */
+export function getStorageWarning(item: NamedItem & { location: Location }): string | null {
+  if (item.location === "fridge") return null;
+  const food = findItemFood(item);
+  const needsChilling = food
+    ? food.shelfDays[item.location] === undefined
+    : isPerishableCategory(item.category) && !parseName(item.name).words.some(isPreservedWord);
+  if (!needsChilling) return null;
+  if (food?.form === "frozen")
+    return "This belongs in the freezer. Once thawed, use it within a day.";
+  if (food?.category === "produce") return "This stays fresh for longer in the fridge.";
+  return "This belongs in the fridge. It isn't safe after more than two hours out.";
+}
