@@ -1,4 +1,4 @@
-import type { Mascot } from "./model";
+import type { Kitchen, Mascot } from "./model";
 
 export const COSMETICS = [
   { id: "chef-hat", name: "Chef's hat" },
@@ -24,4 +24,8 @@ export function findCosmetic(cosmeticId: string | null): Cosmetic | undefined {
 /** Returns the cosmetic to draw. A stored choice is kept but not drawn while `isPro` is false. */
 export function getWornCosmeticId(mascot: Mascot, isPro: boolean): CosmeticId | null {
   return isPro ? (findCosmetic(mascot.cosmeticId)?.id ?? null) : null;
+}
+
+export function wearCosmetic(kitchen: Kitchen, cosmeticId: CosmeticId | null): Kitchen {
+  return { ...kitchen, mascot: { ...kitchen.mascot, cosmeticId } };
 }

@@ -1,11 +1,10 @@
 /** Pip's palette. It is the same in both colour schemes. */
 export const mascotColors = {
-  skinLight: "#FF7A9C",
-  skin: "#F7487A",
-  skinDark: "#D62E66",
+  skinLight: "#FF6490",
+  skin: "#F8467B",
+  skinDark: "#CF2864",
   skinShade: "#8F0F52",
   belly: "#FFF1EA",
-  root: "#F7CBCB",
   cheek: "#FFA9B9",
   ink: "#3B0F2B",
   iris: "#7A2A52",
@@ -36,5 +35,5 @@ export const mascotColors = {
   steelLight: "#E4ECF3",
   steel: "#B4C4D2",
   steelDark: "#73879A",
-  groundShadow: "#00203F",
+  groundShadow: "#000A14",
 };

@@ -3,7 +3,7 @@ import { Path, Svg } from "react-native-svg";
 
 import { mascotColors as colors } from "@/styles/mascotColors";
 
-import { BELLY_OUTLINE, BULB_OUTLINE } from "./art/Bulb";
+import { BULB_OUTLINE } from "./art/Bulb";
 import { LOBED_LEAF_OUTLINE } from "./art/Leaf";
 
 /** Pip's head in flat colours. Every header mounts one, so it has few nodes and no gradients. */
@@ -26,7 +26,7 @@ export const PipLogo = memo(function PipLogo({ size }: { size: number }) {
         transform="translate(0 -35) rotate(10) scale(0.86)"
       />
       <Path d={BULB_OUTLINE} fill={colors.skin} />
-      <Path d={BELLY_OUTLINE} fill={colors.belly} />
+      <Path d="M35 40Q24 46 11 50Q0 54-11 50Q-24 46-35 40Q0 24 35 40Z" fill={colors.belly} />
       <Path d="M-21-7V-4M21-7V-4" stroke={colors.white} strokeWidth={29} strokeLinecap="round" />
       <Path d="M-20-6V-3M20-6V-3" stroke={colors.ink} strokeWidth={20} strokeLinecap="round" />
       <Path d="M-23-9h.1M17-9h.1" stroke={colors.white} strokeWidth={8} strokeLinecap="round" />

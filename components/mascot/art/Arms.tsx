@@ -7,13 +7,13 @@ import type { PipAppearance } from "./geometry";
 
 type Depth = "back" | "front";
 
-/** Poses of the arm on the viewer's right; the other arm is mirrored. */
+/** Poses of the arm on the viewer's right; the other is mirrored. Paths are open at the shoulder. */
 const POSES: Record<ArmPose, { path: string; depth: Depth }> = {
-  down: { path: "M48 10Q59 17 60 29", depth: "back" },
-  out: { path: "M48 14Q60 18 69 13", depth: "back" },
-  up: { path: "M48 12Q63 8 68-7", depth: "back" },
-  belly: { path: "M49 19Q44 33 29 34", depth: "front" },
-  cheek: { path: "M48 22Q38 32 29 23", depth: "front" },
+  down: { path: "M50 4C61 10 68 21 65 28C62 34 53 31 46 24", depth: "back" },
+  out: { path: "M50 5C58 7 64 6 69 7C76 9 76 18 68 21C61 24 54 24 46 23", depth: "back" },
+  up: { path: "M50 3C56 1 58-4 61-8C66-14 75-10 73-1C71 11 61 20 47 22", depth: "back" },
+  belly: { path: "M44 20C40 24 35 25 30 26C22 28 23 38 31 38C41 38 49 32 52 20", depth: "front" },
+  cheek: { path: "M43 22C39 22 35 20 32 18C25 14 19 22 25 28C31 34 40 35 47 29", depth: "front" },
 };
 
 /** Draws those arms that the mood puts at `depth` relative to the bulb. */
@@ -31,8 +31,9 @@ export function Arms({ stage, mood, depth }: PipAppearance & { depth: Depth }) {
       <Path
         key={side}
         d={path}
+        fill={colors.skin}
         stroke={colors.skinDark}
-        strokeWidth={13}
+        strokeWidth={depth === "front" ? 2.4 : 0}
         transform={`scale(${side} 1)`}
       />
     ));

@@ -3,13 +3,13 @@ import { Circle, Defs, Ellipse, RadialGradient, Stop } from "react-native-svg";
 
 import { mascotColors as colors } from "@/styles/mascotColors";
 
-import { CANVAS_GROUND_Y, STAGE_GEOMETRY, type PipAppearance } from "./geometry";
+import { getGroundY, STAGE_GEOMETRY, type PipAppearance } from "./geometry";
 import { Sparkle } from "./Sparkle";
 
 /** The ground shadow and the Guardian's glow. */
 export function Backdrop({ stage }: Pick<PipAppearance, "stage">) {
   const glowId = useId();
-  const { centerY, scale, shadowRadius } = STAGE_GEOMETRY[stage];
+  const { scale, shadowRadius } = STAGE_GEOMETRY[stage];
   return (
     <>
       {stage === 5 && (
@@ -22,17 +22,17 @@ export function Backdrop({ stage }: Pick<PipAppearance, "stage">) {
             </RadialGradient>
           </Defs>
           <Circle cy={-22} r={104} fill={`url(#${glowId})`} />
-          <Sparkle transform="translate(-56 -96)" />
-          <Sparkle transform="translate(54 -104) scale(0.7)" />
+          <Sparkle transform="translate(-60 -98)" />
+          <Sparkle transform="translate(42 -112) scale(0.6)" />
           <Sparkle transform="translate(-82 44) scale(0.6)" />
         </>
       )}
       <Ellipse
-        cy={(CANVAS_GROUND_Y - centerY) / scale}
+        cy={getGroundY(stage)}
         rx={shadowRadius / scale}
         ry={7}
         fill={colors.groundShadow}
-        fillOpacity={0.16}
+        fillOpacity={0.18}
       />
     </>
   );

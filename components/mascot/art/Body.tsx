@@ -5,19 +5,12 @@ import { mascotColors as colors } from "@/styles/mascotColors";
 import { Arms } from "./Arms";
 import { Bulb } from "./Bulb";
 import { getGirthTransform, SIDES, type PipAppearance } from "./geometry";
-import { Leaf } from "./Leaf";
 
-const TAIL_AND_FEET = (
-  <>
-    <Path
-      d="M26 34C40 44 52 48 57 44C60 41 58 38 60 37C64 37 66 44 61 49C53 56 36 53 20 45Z"
-      fill={colors.root}
-    />
-    <Path
-      d="M-9 44V53Q-9 58-15 58H-27Q-33 58-32 53Q-31 49-26 47V40ZM9 44V53Q9 58 15 58H27Q33 58 32 53Q31 49 26 47V40Z"
-      fill={colors.skinDark}
-    />
-  </>
+const FEET = (
+  <Path
+    d="M-11 42V52Q-11 58-18 58H-27C-35 58-36 50-29 47V36ZM11 42V52Q11 58 18 58H27C35 58 36 50 29 47V36Z"
+    fill={colors.skinDark}
+  />
 );
 
 const HUSK_INTERIOR = (
@@ -44,31 +37,25 @@ const HUSK = (
   </>
 );
 
-const CAPE_COLLAR = (
+const CAPE_CLASP = (
   <>
-    {SIDES.map((side) => (
-      <Leaf
-        key={side}
-        shape="pointed"
-        tone="medium"
-        transform={`scale(${side} 1) translate(0 38) rotate(80) scale(-0.42 0.76)`}
-      />
-    ))}
-    <Circle cy={38} r={5} fill={colors.gold} stroke={colors.goldDark} strokeWidth={1.5} />
+    <Path d="M-51 20Q-32 37 0 38Q32 37 51 20" stroke={colors.leafDark} strokeWidth={3.2} />
+    <Circle cy={38} r={5.4} fill={colors.gold} stroke={colors.goldDark} strokeWidth={1.5} />
   </>
 );
 
 const STAFF = (
-  <G transform="translate(71 13) rotate(6)">
-    <Path d="M0-44V48" stroke={colors.huskDark} strokeWidth={6.5} />
+  <G transform="translate(67 14) rotate(4)">
+    <Path d="M0-72V44" stroke={colors.huskDark} strokeWidth={6.5} />
     <Path
-      d="M0-36C-10-40-15-50-15-60C-15-72-8-79 0-79C8-79 15-72 15-60C15-50 10-40 0-36Z"
+      d="M0-66C-10-70-16-80-16-91C-16-103-8-110 0-110C8-110 16-103 16-91C16-80 10-70 0-66Z"
       fill={colors.huskLight}
       stroke={colors.huskDark}
       strokeWidth={2.5}
     />
-    <Ellipse cx={0.5} cy={-60} rx={8.5} ry={12.5} fill={colors.husk} />
-    <Circle r={8} fill={colors.skin} />
+    <Ellipse cx={0.5} cy={-90} rx={9.5} ry={13.5} fill={colors.husk} />
+    <Path d="M-4-86Q-6-93-2-98" stroke={colors.huskLight} strokeWidth={2.5} />
+    <Path d="M-4-7A8 8 0 1 1-4 7" fill={colors.skin} stroke={colors.skinDark} strokeWidth={2} />
   </G>
 );
 
@@ -76,14 +63,14 @@ const STAFF = (
 export function Body({ stage, mood }: PipAppearance) {
   return (
     <G transform={getGirthTransform(stage)}>
-      {stage === 1 ? HUSK_INTERIOR : TAIL_AND_FEET}
+      {stage === 1 ? HUSK_INTERIOR : FEET}
       <Arms stage={stage} mood={mood} depth="back" />
       <Bulb />
       {SIDES.map((side) => (
-        <Ellipse key={side} cx={side * 37} cy={12} rx={8} ry={5.2} fill={colors.cheek} />
+        <Ellipse key={side} cx={side * 38} cy={13} rx={7.5} ry={4.8} fill={colors.cheek} />
       ))}
       {stage === 1 && HUSK}
-      {stage === 4 && CAPE_COLLAR}
+      {stage === 4 && CAPE_CLASP}
       {stage === 5 && STAFF}
       <Arms stage={stage} mood={mood} depth="front" />
     </G>

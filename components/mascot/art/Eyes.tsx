@@ -6,12 +6,12 @@ import { EXPRESSIONS } from "./expressions";
 import { EYE_OFFSET_X, EYE_Y, SIDES, type PipAppearance } from "./geometry";
 
 const CLOSED_EYES = {
-  smiling: "M-30-1Q-20-16-10-1M30-1Q20-16 10-1",
-  sleeping: "M-30-3Q-20 7-10-2M30-3Q20 7 10-2",
+  smiling: "M-32-1Q-22-16-12-1M32-1Q22-16 12-1",
+  sleeping: "M-32-2Q-22 8-12-1M32-2Q22 8 12-1",
 };
 
 /** Inward shift of each pupil, so that both appear to focus on the viewer. */
-const CONVERGENCE = 1.1;
+const CONVERGENCE = 1.7;
 
 export function Eyes({ mood }: Pick<PipAppearance, "mood">) {
   const { eyes } = EXPRESSIONS[mood];
@@ -20,10 +20,10 @@ export function Eyes({ mood }: Pick<PipAppearance, "mood">) {
   }
   return SIDES.map((side) => (
     <G key={side} transform={`translate(${side * EYE_OFFSET_X} ${EYE_Y})`}>
-      <Ellipse rx={13} ry={14.5} fill={colors.white} />
-      <G transform={`translate(${eyes.gazeX - side * CONVERGENCE} ${eyes.gazeY + 0.5})`}>
-        <Ellipse rx={9.6} ry={11.2} fill={colors.ink} />
-        <Path d="M-7 4Q0 8 7 4Q5 9.6 0 9.6Q-5 9.6-7 4Z" fill={colors.iris} />
+      <Ellipse rx={12.8} ry={14.4} fill={colors.white} />
+      <G transform={`translate(${eyes.gazeX - side * CONVERGENCE} ${eyes.gazeY})`}>
+        <Ellipse rx={10} ry={12} fill={colors.ink} />
+        <Path d="M-7.5 4Q0 8 7.5 4Q5.5 10.4 0 10.4Q-5.5 10.4-7.5 4Z" fill={colors.iris} />
         <Circle cx={-3.2} cy={-4.6} r={3.7} fill={colors.white} />
         <Circle cx={4} cy={3.4} r={1.6} fill={colors.white} />
       </G>

@@ -12,8 +12,8 @@ import { Leaf } from "./Leaf";
 const FOLIAGE: Record<Stage, ReactElement> = {
   1: (
     <>
-      <Path d="M8 4Q10-14 22-21" stroke={colors.leaf} strokeWidth={5.5} />
-      <Leaf shape="pointed" tone="light" transform="translate(19 -19) rotate(46) scale(0.72 0.5)" />
+      <Path d="M16 6Q18-12 28-21" stroke={colors.leaf} strokeWidth={5.5} />
+      <Leaf shape="pointed" tone="light" transform="translate(25 -18) rotate(42) scale(0.72 0.5)" />
     </>
   ),
   2: (
@@ -40,9 +40,9 @@ const FOLIAGE: Record<Stage, ReactElement> = {
   ),
   5: (
     <>
-      <Leaf shape="lobed" tone="dark" transform="translate(-5 0) rotate(-30) scale(-0.9 0.9)" />
-      <Leaf shape="lobed" tone="dark" transform="translate(5 0) rotate(30) scale(0.9)" />
-      <Leaf shape="lobed" tone="light" transform="rotate(-2) scale(1.1)" />
+      <Leaf shape="lobed" tone="dark" transform="translate(-5 -2) rotate(-28) scale(-0.8 0.88)" />
+      <Leaf shape="lobed" tone="dark" transform="translate(5 -2) rotate(28) scale(0.8 0.88)" />
+      <Leaf shape="lobed" tone="light" transform="rotate(-2) scale(1 1.1)" />
     </>
   ),
 };

@@ -18,11 +18,13 @@ const MOOD_SYMBOLS: Partial<Record<Mood, ReactElement>> = {
       strokeWidth={1.6}
     />
   ),
-  asleep: <Path d="M52-52H61L52-42H61M66-76H79L66-62H79" stroke={colors.blue} strokeWidth={3.6} />,
+  asleep: (
+    <Path d="M-68-54H-59L-68-44H-59M-88-76H-75L-88-62H-75" stroke={colors.blue} strokeWidth={3.6} />
+  ),
   delighted: (
     <>
-      <Sparkle transform="translate(-64 -38)" />
-      <Sparkle transform="translate(68 -32) scale(0.7)" />
+      <Sparkle transform="translate(-66 -52)" />
+      <Sparkle transform="translate(60 -44) scale(0.7)" />
     </>
   ),
 };

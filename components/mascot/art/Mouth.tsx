@@ -21,16 +21,25 @@ const MOUTHS: Record<Mood, ReactElement> = {
       <Path d="M-9 1Q0 8 9 1" stroke={colors.mouth} strokeWidth={3.4} />
     </>
   ),
-  worried: <Path d="M-8 6Q-4 1 0 4Q4 1 8 6" stroke={colors.mouth} strokeWidth={3.4} />,
+  worried: <Path d="M-6 7Q0 1 6 7" stroke={colors.mouth} strokeWidth={3.4} />,
   asleep: <Ellipse cy={3} rx={3.4} ry={4} fill={colors.mouth} />,
   curious: <Path d="M-6 3Q2 8 8 1" stroke={colors.mouth} strokeWidth={3.4} />,
   delighted: <G transform="translate(0 -3) scale(1.4)">{OPEN_SMILE}</G>,
   eating: (
     <>
-      <Ellipse cy={6} rx={12} ry={10} fill={colors.mouth} />
-      <Path d="M-8 12Q0 5 8 12Q4 15.2 0 15.2Q-4 15.2-8 12Z" fill={colors.tongue} />
-      <Path d="M-4-3.4Q0-4.2 4-3.4V-1Q4 1 2 1H-2Q-4 1-4-1Z" fill={colors.white} />
+      <Path
+        d="M-10-1Q0 1 10-1Q15-1 14.5 5C14 16 8 22 0 22C-8 22-14 16-14.5 5Q-15-1-10-1Z"
+        fill={colors.mouth}
+      />
+      <Path d="M-9 16.5Q0 8 9 16.5Q5 21 0 21Q-5 21-9 16.5Z" fill={colors.tongue} />
     </>
+  ),
+  chewing: (
+    <Path
+      d="M-10 4Q-5 9 0 4Q5 9 10 4M-14-1Q-9 4-14 9M14-1Q9 4 14 9"
+      stroke={colors.mouth}
+      strokeWidth={3}
+    />
   ),
 };
 

@@ -31,15 +31,15 @@ const HUSK_CAP_RIM = "M-40-30L-27-37L-15-31L-2-39L11-33L23-40L36-35";
 
 const HEADPIECES: Partial<Record<Stage, ReactElement>> = {
   1: (
-    <G transform="rotate(-19)">
+    <G transform="translate(2 -2) rotate(-14)">
       <Path
-        d={`${HUSK_CAP_RIM}C33-56 14-64 0-82C-14-64-38-56-40-30Z`}
+        d={`${HUSK_CAP_RIM}C30-56 14-72-2-72C-18-72-36-54-40-30Z`}
         fill={colors.husk}
         stroke={colors.husk}
         strokeWidth={3}
       />
       <Path
-        d="M23-40L36-35C33-56 14-64 0-82C6-64 21-56 23-40Z"
+        d="M23-40L36-35C30-56 14-72-2-72C10-66 20-54 23-40Z"
         fill={colors.huskDark}
         stroke={colors.huskDark}
         strokeWidth={3}

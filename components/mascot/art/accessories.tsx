@@ -6,11 +6,11 @@ import { mascotColors as colors } from "@/styles/mascotColors";
 import { EYE_OFFSET_X, EYE_Y, SIDES } from "./geometry";
 
 export const SPECTACLES = (
-  <G stroke={colors.gold} strokeWidth={3.6}>
+  <G stroke={colors.navy} strokeWidth={3.6}>
     {SIDES.map((side) => (
-      <Circle key={side} cx={side * (EYE_OFFSET_X + 1)} cy={EYE_Y} r={17} />
+      <Circle key={side} cx={side * EYE_OFFSET_X} cy={EYE_Y} r={17.5} />
     ))}
-    <Path d="M-4-8Q0-11 4-8M-38-8L-48-12M38-8L48-12" />
+    <Path d="M-4-8Q0-11 4-8M-40-8L-48-11M40-8L48-11" />
   </G>
 );
 

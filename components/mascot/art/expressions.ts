@@ -15,24 +15,25 @@ interface Expression {
 export const EXPRESSIONS: Record<Mood, Expression> = {
   happy: { eyes: { gazeX: 0, gazeY: 0 }, arms: ["up", "down"], foliageTilt: 0 },
   hungry: {
-    eyes: { gazeX: 0, gazeY: -1.8 },
-    brows: "M-29-23Q-23-28-15-27M29-23Q23-28 15-27",
+    eyes: { gazeX: 0, gazeY: -1.4 },
+    brows: "M-29-23Q-24-27-17-26M29-23Q24-27 17-26",
     arms: ["belly", "belly"],
     foliageTilt: -4,
   },
   worried: {
-    eyes: { gazeX: -1.2, gazeY: 1.2 },
+    eyes: { gazeX: 0, gazeY: 1 },
     brows: "M-30-21Q-19-22-12-28M30-21Q19-22 12-28",
     arms: ["cheek", "cheek"],
     foliageTilt: 9,
   },
-  asleep: { eyes: "sleeping", arms: ["down", "down"], foliageTilt: -14 },
+  asleep: { eyes: "sleeping", arms: ["down", "down"], foliageTilt: 12 },
   curious: {
-    eyes: { gazeX: 1.8, gazeY: -1.4 },
+    eyes: { gazeX: 0.9, gazeY: -1.2 },
     brows: "M-27-24Q-21-26-14-24M13-27Q20-32 28-26",
     arms: ["down", "out"],
     foliageTilt: 5,
   },
   delighted: { eyes: "smiling", arms: ["up", "up"], foliageTilt: 0 },
   eating: { eyes: { gazeX: 0, gazeY: -1 }, arms: ["out", "out"], foliageTilt: 0 },
+  chewing: { eyes: "smiling", arms: ["belly", "belly"], foliageTilt: 0 },
 };

@@ -22,13 +22,13 @@ interface StageGeometry {
 }
 
 export const CANVAS_SIZE = 200;
-export const CANVAS_CENTER_X = CANVAS_SIZE / 2;
-export const CANVAS_GROUND_Y = 188;
+const CANVAS_CENTER_X = CANVAS_SIZE / 2;
+const CANVAS_GROUND_Y = 188;
 
 export const CROWN_Y = -44;
-export const EYE_Y = -5;
-export const EYE_OFFSET_X = 20;
-export const MOUTH_Y = 13;
+export const EYE_Y = -4;
+export const EYE_OFFSET_X = 22;
+export const MOUTH_Y = 11;
 
 export const STAGE_GEOMETRY: Record<Stage, StageGeometry> = {
   1: { centerY: 133, scale: 0.84, girth: 0.94, shadowRadius: 42 },
@@ -49,3 +49,15 @@ export function getGirthTransform(stage: Stage): string {
 
 /** Horizontal scale factors that draw a part on the viewer's left and right. */
 export const SIDES = [-1, 1] as const;
+
+/** Converts the body coordinate `bodyY` to points from the top of a canvas that is `size` high. */
+export function toViewY(bodyY: number, stage: Stage, size: number): number {
+  const { centerY, scale } = STAGE_GEOMETRY[stage];
+  return ((centerY + bodyY * scale) * size) / CANVAS_SIZE;
+}
+
+/** Returns the body coordinate of the ground. */
+export function getGroundY(stage: Stage): number {
+  const { centerY, scale } = STAGE_GEOMETRY[stage];
+  return (CANVAS_GROUND_Y - centerY) / scale;
+}

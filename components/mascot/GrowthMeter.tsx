@@ -1,0 +1,72 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { createStylesHook } from "@/context/ColorsContext";
+import { describeGrowth, getGrowthRatio } from "@/domain/mascotGrowth";
+import type { Stage } from "@/domain/model";
+import { useIsPro } from "@/hooks/useIsPro";
+import { radii, spacing } from "@/styles/metrics";
+
+const TRACK_HEIGHT = 12;
+
+interface GrowthMeterProps {
+  title: string;
+  stage: Stage;
+  points: number;
+  /** Replaces the static fill of the track. */
+  children?: ReactNode;
+}
+
+/** Progress from `stage` to the next. */
+export function GrowthMeter({ title, stage, points, children }: GrowthMeterProps) {
+  const styles = useStyles();
+  const caption = describeGrowth(points, stage, useIsPro());
+  const percent = Math.round(getGrowthRatio(points, stage) * 100);
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={`${title}, ${caption}`}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.meter}
+    >
+      <View style={styles.labels}>
+        <AppText variant="bodyBold" color="heading">
+          {title}
+        </AppText>
+        <AppText variant="label" color="textSecondary">
+          {caption}
+        </AppText>
+      </View>
+      <View style={styles.track}>
+        {children ?? <View style={[styles.fill, { width: `${percent}%` }]} />}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    meter: { gap: spacing.xs },
+    labels: {
+      flexDirection: "row",
+      flexWrap: "wrap",
+      alignItems: "baseline",
+      justifyContent: "space-between",
+      columnGap: spacing.sm,
+    },
+    track: {
+      height: TRACK_HEIGHT,
+      overflow: "hidden",
+      borderRadius: radii.round,
+      borderWidth: 1,
+      borderColor: colors.chipBorder,
+      backgroundColor: colors.surfaceMuted,
+    },
+    fill: { flex: 1, borderRadius: radii.round, backgroundColor: colors.pillGreen },
+  }),
+);
