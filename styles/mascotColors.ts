@@ -2,6 +2,7 @@
 export const mascotColors = {
   skinLight: "#FF6490",
   skin: "#F8467B",
+  skinMedium: "#E63D74",
   skinDark: "#CF2864",
   skinShade: "#8F0F52",
   belly: "#FFF1EA",
@@ -23,6 +24,7 @@ export const mascotColors = {
   petal: "#FFF8FC",
   lilac: "#D5B3FF",
   lilacDark: "#AE83F2",
+  sunlight: "#FFF6CF",
   goldLight: "#FFE98F",
   gold: "#FFC933",
   goldDark: "#F0A11A",

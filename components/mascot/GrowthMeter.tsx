@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { createStylesHook } from "@/context/ColorsContext";
+import { STAGE_NAMES } from "@/domain/mascot";
 import { describeGrowth, getGrowthRatio } from "@/domain/mascotGrowth";
 import type { Stage } from "@/domain/model";
 import { useIsPro } from "@/hooks/useIsPro";
@@ -11,15 +12,20 @@ import { radii, spacing } from "@/styles/metrics";
 const TRACK_HEIGHT = 12;
 
 interface GrowthMeterProps {
-  title: string;
   stage: Stage;
   points: number;
-  /** Replaces the static fill of the track. */
-  children?: ReactNode;
+  title?: string;
+  /** Replaces the static fill of the track. `style` has everything but the width. */
+  renderFill?(style: ViewStyle): ReactNode;
 }
 
 /** Progress from `stage` to the next. */
-export function GrowthMeter({ title, stage, points, children }: GrowthMeterProps) {
+export function GrowthMeter({
+  stage,
+  points,
+  title = STAGE_NAMES[stage],
+  renderFill,
+}: GrowthMeterProps) {
   const styles = useStyles();
   const caption = describeGrowth(points, stage, useIsPro());
   const percent = Math.round(getGrowthRatio(points, stage) * 100);
@@ -43,7 +49,7 @@ export function GrowthMeter({ title, stage, points, children }: GrowthMeterProps
         </AppText>
       </View>
       <View style={styles.track}>
-        {children ?? <View style={[styles.fill, { width: `${percent}%` }]} />}
+        {renderFill?.(styles.fill) ?? <View style={[styles.fill, { width: `${percent}%` }]} />}
       </View>
     </View>
   );

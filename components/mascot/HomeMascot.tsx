@@ -4,9 +4,8 @@ import { StyleSheet, View } from "react-native";
 
 import { Touchable } from "@/components/ui/Touchable";
 import { useKitchen } from "@/context/KitchenContext";
-import { STAGE_NAMES } from "@/domain/mascot";
 import { getMoodPrompt } from "@/domain/mascotMood";
-import { useEvolutionTrigger } from "@/hooks/mascot/useEvolution";
+import { useEvolutionTrigger } from "@/hooks/mascot/useEvolutionTrigger";
 import { usePipAppearance } from "@/hooks/mascot/usePipAppearance";
 import { openItem } from "@/hooks/navigation";
 import { useClock, useToday } from "@/hooks/useClock";
@@ -47,11 +46,7 @@ export function HomeMascot() {
       onPress={() => router.navigate("/mascot")}
       style={styles.meter}
     >
-      <GrowthMeter
-        title={STAGE_NAMES[appearance.stage]}
-        stage={appearance.stage}
-        points={kitchen.mascot.feedPoints}
-      />
+      <GrowthMeter stage={appearance.stage} points={kitchen.mascot.feedPoints} />
     </Touchable>
   );
 

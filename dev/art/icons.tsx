@@ -48,6 +48,6 @@ export const ICONS: Record<string, ReactElement> = {
       {renderSquare(ADAPTIVE_SIZE, adaptivePip, { filter: "url(#monochrome)" })}
     </>
   ),
-  "splash-icon": renderSquare(512, renderPip(512)),
+  "splash-icon": renderSquare(512, renderPip(460)),
   favicon: renderSquare(48, <PipLogo size={48} />),
 };

@@ -31,7 +31,7 @@ export function Arms({ stage, mood, depth }: PipAppearance & { depth: Depth }) {
       <Path
         key={side}
         d={path}
-        fill={colors.skin}
+        fill={side === 1 && depth === "back" ? colors.skinMedium : colors.skin}
         stroke={colors.skinDark}
         strokeWidth={depth === "front" ? 2.4 : 0}
         transform={`scale(${side} 1)`}

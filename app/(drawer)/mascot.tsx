@@ -1,0 +1,1 @@
+export { MascotScreen as default } from "@/components/mascot/screen/MascotScreen";

@@ -1,0 +1,50 @@
+import { useFocusEffect, useLocalSearchParams } from "expo-router";
+import { useCallback, useEffect, useState } from "react";
+import { AccessibilityInfo } from "react-native";
+
+import { Screen } from "@/components/shell/Screen";
+import { Button } from "@/components/ui/Button";
+import { useKitchenStore } from "@/context/KitchenContext";
+import { findLatestMeal } from "@/domain/mascotMeals";
+import { formatCount } from "@/domain/text";
+import { returnToScreen } from "@/hooks/navigation";
+import { useMoneyFormat } from "@/hooks/useMoneyFormat";
+
+import { FeedingScene } from "./FeedingScene";
+import { END_MS } from "./timing";
+
+/** Plays the reward for a rescue that is already saved, then returns to Home. It writes nothing. */
+export function CelebrationScreen() {
+  const { rescueId, points } = useLocalSearchParams<{ rescueId?: string; points?: string }>();
+  const store = useKitchenStore();
+  const formatAmount = useMoneyFormat();
+  const [meal] = useState(() =>
+    findLatestMeal(store.getState().kitchen, rescueId, Number(points), new Date()),
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setTimeout(returnToHome, meal ? END_MS : 0);
+      return () => clearTimeout(timer);
+    }, [meal]),
+  );
+
+  useEffect(() => {
+    if (!meal) return;
+    const pointsEarned = formatCount(meal.pointsAfter - meal.pointsBefore, "point");
+    AccessibilityInfo.announceForAccessibility(
+      `Rescued! ${pointsEarned} for Pip, ${formatAmount(meal.valueSaved)} saved, ${meal.streak} day streak.`,
+    );
+  }, [meal, formatAmount]);
+
+  if (!meal) return null;
+  return (
+    <Screen footer={<Button label="Skip" variant="text" onPress={returnToHome} />}>
+      <FeedingScene meal={meal} />
+    </Screen>
+  );
+}
+
+function returnToHome() {
+  returnToScreen("/");
+}

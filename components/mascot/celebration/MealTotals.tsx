@@ -1,0 +1,56 @@
+import { StyleSheet, View } from "react-native";
+
+import { Row } from "@/components/ui/Row";
+import { StatTile } from "@/components/ui/StatTile";
+import type { Meal } from "@/domain/mascotMeals";
+import { useCueCount } from "@/hooks/mascot/useTimeline";
+import { useMoneyFormat } from "@/hooks/useMoneyFormat";
+
+import { CHEER_MS, CHEW_MS } from "./timing";
+
+const STEP_COUNT = 12;
+const STEP_TIMES_MS = Array.from(
+  { length: STEP_COUNT },
+  (_, index) => CHEW_MS + ((CHEER_MS - CHEW_MS) * (index + 0.5)) / STEP_COUNT,
+);
+
+/** Counts the points and money up while Pip chews, then lights the streak. */
+export function MealTotals({ meal }: { meal: Meal }) {
+  const formatAmount = useMoneyFormat();
+  const progress = useCueCount(STEP_TIMES_MS) / STEP_COUNT;
+  const points = meal.pointsAfter - meal.pointsBefore;
+
+  return (
+    <Row isWrapping>
+      <View style={styles.column}>
+        <StatTile
+          icon="leaf"
+          iconColor="success"
+          value={`+${Math.round(points * progress)}`}
+          label={points === 1 ? "point" : "points"}
+        />
+      </View>
+      <View style={styles.column}>
+        <StatTile
+          icon="wallet"
+          iconColor="primary"
+          value={formatAmount(meal.valueSaved * progress)}
+          label="saved"
+        />
+      </View>
+      <View style={styles.column}>
+        <StatTile
+          icon="flame"
+          iconColor={progress === 1 ? "streak" : "outline"}
+          value={String(meal.streak)}
+          label="day streak"
+        />
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Equal minimum widths keep the columns still while the digits change.
+  column: { flexGrow: 1, minWidth: "30%" },
+});
