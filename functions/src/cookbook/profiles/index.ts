@@ -1,0 +1,51 @@
+import type { Food } from "@/domain/foods";
+import { selectFoodIds } from "../slots";
+import { countPieces } from "../text/amounts";
+import { CUPBOARD_PROFILES } from "./cupboard";
+import { FRUIT_PROFILES } from "./fruit";
+import { PROTEIN_PROFILES } from "./proteins";
+import type { CookingMethod, CookingProfile, InstructionStyle, ProfileRow } from "./types";
+import { VEGETABLE_PROFILES } from "./vegetables";
+
+const DEFAULT_PROFILE: CookingProfile = { amount: "100 g" };
+
+export const PROFILE_ROWS: readonly ProfileRow[] = [
+  ...VEGETABLE_PROFILES,
+  ...FRUIT_PROFILES,
+  ...PROTEIN_PROFILES,
+  ...CUPBOARD_PROFILES,
+];
+
+function mergeProfiles(rows: readonly ProfileRow[]): Map<string, CookingProfile> {
+  const profiles = new Map<string, CookingProfile>();
+  for (const [selector, fields] of rows) {
+    for (const id of selectFoodIds(selector)) {
+      profiles.set(id, { ...DEFAULT_PROFILE, ...profiles.get(id), ...fields });
+    }
+  }
+  return profiles;
+}
+
+const profilesByFoodId = mergeProfiles(PROFILE_ROWS);
+
+export function getProfile(food: Food): CookingProfile {
+  return profilesByFoodId.get(food.id) ?? DEFAULT_PROFILE;
+}
+
+/** Returns true when recipes count `food` in whole pieces. */
+export function isCountable(food: Food): boolean {
+  return countPieces(getProfile(food).amount, 1) !== null;
+}
+
+/** Returns "" when `food` needs no preparation in that style. */
+export function getInstruction(food: Food, style: InstructionStyle): string {
+  const profile = getProfile(food);
+  const fallback = style === "whole" || style === "cook" ? undefined : profile.cut;
+  return profile[style] ?? fallback ?? "";
+}
+
+export function getCookingMinutes(food: Food, method: CookingMethod): number {
+  const minutes = getProfile(food)[method];
+  if (minutes === undefined) throw new Error(`Food "${food.id}" has no "${method}" time`);
+  return minutes;
+}
