@@ -42,6 +42,14 @@ function isPerishableCategory(category: Category | undefined): boolean {
   return category !== undefined && (category === "dairy" || category in RISK_BY_CATEGORY);
 }
 
+/** Returns where people normally keep `food`. */
+export function getUsualLocation(food: Food): Location {
+  if (food.usualLocation) return food.usualLocation;
+  if (food.shelfDays.pantry === undefined) return "fridge";
+  if (food.category === "bakery") return "counter";
+  return food.category === "other" ? "pantry" : "fridge";
+}
+
 /** Returns the default days left for `food` when it is added to `location`. */
 export function getShelfDays(food: Food, location: Location): number {
   // Out of the fridge, produce wilts within a day, and other chilled food is unsafe within hours.

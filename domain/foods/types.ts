@@ -186,6 +186,8 @@ export interface Food {
   risk?: FoodRisk;
   /** Days that the unopened food keeps. An absent location is unsuitable for it. */
   shelfDays: Partial<Record<Location, number>>;
+  /** Where people keep it, where that differs from its category's rule. */
+  usualLocation?: Location;
   openedDays?: number;
   /** Absent when the food should not be frozen. */
   frozenDays?: number;
