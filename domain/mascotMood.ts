@@ -1,8 +1,9 @@
 import type { LocalDate } from "./dates";
-import { findItemFood, isAllowedByPreferences } from "./foods";
-import { AMBER_MAX_DAYS, getDaysLeft, isPastDate, sortByExpiry } from "./freshness";
+import { AMBER_MAX_DAYS, getDaysLeft } from "./freshness";
+import { MAX_DAYS_LEFT } from "./limits";
 import { getRunningStreak, isFedToday } from "./mascot";
 import type { FoodItem, Kitchen, Mascot } from "./model";
+import { listRescueCandidates } from "./tonight";
 
 export const MOODS = [
   "happy",
@@ -31,13 +32,7 @@ interface MoodPrompt extends Remark {
 
 /** Returns Pip's mood and line for Home. `hour` is the local hour, 0 to 23. */
 export function getMoodPrompt(kitchen: Kitchen, today: LocalDate, hour: number): MoodPrompt {
-  const item = sortByExpiry(
-    kitchen.items.filter((candidate) => !isPastDate(candidate, today)),
-  ).find(
-    (candidate) =>
-      findItemFood(candidate)?.role !== "none" &&
-      isAllowedByPreferences(candidate, kitchen.preferences),
-  );
+  const [item] = listRescueCandidates(kitchen, MAX_DAYS_LEFT, today);
   return item
     ? { ...getItemRemark(item, kitchen.mascot, today, hour), itemId: item.id }
     : { ...getScanRemark(kitchen, today, hour), itemId: null };
