@@ -7,14 +7,15 @@ import { Confetti } from "./Confetti";
 import { Sunburst } from "./Sunburst";
 
 const MAX_PIP_SIZE = 280;
-const PIP_HEIGHT_RATIO = 0.38;
+const PIP_HEIGHT_RATIO = 0.36;
 const BURST_RATIO = 1.28;
+const DETAILS_MIN_HEIGHT = 210;
 
 interface PipSceneProps {
   hasConfetti: boolean;
   /** Renders the content of the central square, whose side is `size`. */
   renderPip(size: number): ReactNode;
-  /** Shown below Pip, in an area of fixed position, so that changing it does not move Pip. */
+  /** Shown below Pip, in an area of reserved height, so that changing it does not move Pip. */
   children: ReactNode;
 }
 
@@ -25,20 +26,19 @@ export function PipScene({ hasConfetti, renderPip, children }: PipSceneProps) {
   const burstSize = size * BURST_RATIO;
 
   return (
-    <>
-      <View style={[styles.upperHalf, { height: height / 2 }]}>
-        <View style={styles.center}>
-          <Sunburst size={burstSize} />
-          {hasConfetti && <Confetti radius={burstSize / 2} />}
-          <View style={{ width: size, height: size }}>{renderPip(size)}</View>
-        </View>
+    <View style={styles.scene}>
+      <View style={styles.center}>
+        <Sunburst size={burstSize} />
+        {hasConfetti && <Confetti radius={burstSize / 2} />}
+        <View style={{ width: size, height: size }}>{renderPip(size)}</View>
       </View>
-      {children}
-    </>
+      <View style={styles.details}>{children}</View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  upperHalf: { alignItems: "center", justifyContent: "flex-end", paddingBottom: spacing.sm },
+  scene: { flexGrow: 1, justifyContent: "center", gap: spacing.lg, paddingTop: spacing.xl },
   center: { alignItems: "center", justifyContent: "center" },
+  details: { minHeight: DETAILS_MIN_HEIGHT, gap: spacing.md },
 });

@@ -30,8 +30,8 @@ export const Sunburst = memo(function Sunburst({ size }: { size: number }) {
     >
       <Defs>
         <RadialGradient id={fadeId} gradientUnits="userSpaceOnUse" cx={0} cy={0} r={RADIUS}>
-          <Stop offset={0.25} stopColor={mascotColors.sunlight} stopOpacity={0.6} />
-          <Stop offset={0.96} stopColor={mascotColors.sunlight} stopOpacity={0} />
+          <Stop offset={0.25} stopColor={mascotColors.goldLight} stopOpacity={0.8} />
+          <Stop offset={0.96} stopColor={mascotColors.goldLight} stopOpacity={0} />
         </RadialGradient>
       </Defs>
       <Circle r={RADIUS} fill={`url(#${fadeId})`} fillOpacity={0.4} />

@@ -31,8 +31,8 @@ export const EYE_OFFSET_X = 22;
 export const MOUTH_Y = 11;
 
 export const STAGE_GEOMETRY: Record<Stage, StageGeometry> = {
-  1: { centerY: 133, scale: 0.84, girth: 0.94, shadowRadius: 42 },
-  2: { centerY: 137, scale: 0.88, girth: 0.92, shadowRadius: 42 },
+  1: { centerY: 124, scale: 0.97, girth: 0.92, shadowRadius: 46 },
+  2: { centerY: 131, scale: 0.98, girth: 0.94, shadowRadius: 46 },
   3: { centerY: 128, scale: 1.04, girth: 1.06, shadowRadius: 54 },
   4: { centerY: 130, scale: 1, girth: 1, shadowRadius: 70 },
   5: { centerY: 119, scale: 0.94, girth: 1, shadowRadius: 36 },

@@ -22,7 +22,7 @@ import { GrowthMeter } from "../GrowthMeter";
 import { PipScene } from "../PipScene";
 import { FlyingFoods } from "./FlyingFoods";
 import { MealTotals } from "./MealTotals";
-import { CHEER_MS, CHEW_MS } from "./timing";
+import { CHEER_MS, CHEW_MS, SETTLE_MS } from "./timing";
 
 const CUE_TIMES_MS = [CHEW_MS, CHEER_MS];
 const MOODS_BEFORE_CUES = ["eating", "chewing"] as const;
@@ -31,7 +31,7 @@ export function FeedingScene({ meal }: { meal: Meal }) {
   // A stage that this meal earned is left for the Evolution screen to reveal.
   const stage = visibleStage(meal.pointsBefore, useIsPro());
   const { cosmeticId } = usePipAppearance();
-  const elapsedMs = useElapsedMs(CHEER_MS);
+  const elapsedMs = useElapsedMs(SETTLE_MS);
   const mood = MOODS_BEFORE_CUES[useCueCount(CUE_TIMES_MS)] ?? "delighted";
 
   useEffect(() => {
@@ -63,7 +63,7 @@ export function FeedingScene({ meal }: { meal: Meal }) {
         <AppText variant="bodyBold" numberOfLines={1} isCentered>
           {meal.title}
         </AppText>
-        <MealTotals meal={meal} />
+        <MealTotals meal={meal} elapsedMs={elapsedMs} />
         <GrowthMeter
           stage={stage}
           points={mood === "delighted" ? meal.pointsAfter : meal.pointsBefore}

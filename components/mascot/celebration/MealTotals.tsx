@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import Animated, { interpolate, useAnimatedStyle, type SharedValue } from "react-native-reanimated";
 
 import { Row } from "@/components/ui/Row";
 import { StatTile } from "@/components/ui/StatTile";
@@ -6,7 +7,7 @@ import type { Meal } from "@/domain/mascotMeals";
 import { useCueCount } from "@/hooks/mascot/useTimeline";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
-import { CHEER_MS, CHEW_MS } from "./timing";
+import { CHEER_MS, CHEW_MS, SETTLE_MS } from "./timing";
 
 const STEP_COUNT = 12;
 const STEP_TIMES_MS = Array.from(
@@ -15,10 +16,15 @@ const STEP_TIMES_MS = Array.from(
 );
 
 /** Counts the points and money up while Pip chews, then lights the streak. */
-export function MealTotals({ meal }: { meal: Meal }) {
+export function MealTotals({ meal, elapsedMs }: { meal: Meal; elapsedMs: SharedValue<number> }) {
   const formatAmount = useMoneyFormat();
   const progress = useCueCount(STEP_TIMES_MS) / STEP_COUNT;
   const points = meal.pointsAfter - meal.pointsBefore;
+
+  const streakMotion = useAnimatedStyle(() => {
+    const pulseAngle = interpolate(elapsedMs.get(), [CHEER_MS, SETTLE_MS], [0, Math.PI], "clamp");
+    return { transform: [{ scale: 1 + 0.35 * Math.sin(pulseAngle) }] };
+  });
 
   return (
     <Row isWrapping>
@@ -38,14 +44,14 @@ export function MealTotals({ meal }: { meal: Meal }) {
           label="saved"
         />
       </View>
-      <View style={styles.column}>
+      <Animated.View style={[styles.column, streakMotion]}>
         <StatTile
           icon="flame"
           iconColor={progress === 1 ? "streak" : "outline"}
           value={String(meal.streak)}
           label="day streak"
         />
-      </View>
+      </Animated.View>
     </Row>
   );
 }

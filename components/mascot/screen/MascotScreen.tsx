@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { DrawerHeader } from "@/components/shell/DrawerHeader";
 import { Screen } from "@/components/shell/Screen";
@@ -14,6 +14,7 @@ import { formatCount } from "@/domain/text";
 import { useEvolutionTrigger } from "@/hooks/mascot/useEvolutionTrigger";
 import { usePipPreview } from "@/hooks/mascot/usePipPreview";
 import { openPaywall } from "@/hooks/navigation";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import { useIsPro } from "@/hooks/useIsPro";
 
 import { GrowthMeter } from "../GrowthMeter";
@@ -24,12 +25,13 @@ import { FeedingHistory } from "./FeedingHistory";
 import { StagePicker } from "./StagePicker";
 import { Wardrobe } from "./Wardrobe";
 
-const PIP_HEIGHT_RATIO = 0.26;
+const PIP_SIZE = 220;
+const COMPACT_PIP_SIZE = 150;
 
 export function MascotScreen() {
   const points = useKitchen(({ mascot }) => mascot.feedPoints);
   const isPro = useIsPro();
-  const pipSize = Math.round(useWindowDimensions().height * PIP_HEIGHT_RATIO);
+  const pipSize = useIsCompact() ? COMPACT_PIP_SIZE : PIP_SIZE;
   const { stage, cosmeticId, selectStage, selectCosmetic } = usePipPreview();
   useEvolutionTrigger();
 
