@@ -4,8 +4,14 @@ import type { FoodGroup, FoodRow } from "./data/types";
 import type { Food } from "./types";
 import { foldText } from "./words";
 
+function parseVarieties(names: string): string[][] {
+  if (!names.includes(";")) return [];
+  const varietyList = names.slice(names.indexOf(":") + 1).trim();
+  return varietyList.split("; ").map((synonyms) => synonyms.split(", "));
+}
+
 function createFood([names, rowTraits]: FoodRow, defaults: FoodGroup["defaults"]): Food {
-  const [name = "", ...aliases] = names.split(", ");
+  const [name = "", ...aliases] = names.split(/[,;:] /);
   const { days: sourcedDays, ...traits } = { ...defaults, ...rowTraits };
   const days = { ...sourcedDays, ...sourcedDays?.own };
   // There is no freezer location, so frozen food in the fridge is in its freezer compartment.
@@ -14,6 +20,7 @@ function createFood([names, rowTraits]: FoodRow, defaults: FoodGroup["defaults"]
     id: foldText(name).replace(/ /g, "-"),
     name,
     aliases,
+    varieties: parseVarieties(names),
     form: "fresh",
     diet: "vegan",
     allergens: [],
@@ -56,4 +63,17 @@ export function isKindOf(food: Food, familyId: string): boolean {
   return (
     food.id === familyId || getFoods(food.familyIds).some((family) => isKindOf(family, familyId))
   );
+}
+
+/** Returns true when one food is the other or a kind of it. */
+export function areRelated(first: Food, second: Food): boolean {
+  return isKindOf(first, second.id) || isKindOf(second, first.id);
+}
+
+export function isMeatOrFish(food: Food): boolean {
+  return food.category === "meat" || food.category === "fish" || food.role === "cooked-meat";
+}
+
+export function isFreshProduce(food: Food): boolean {
+  return food.category === "produce" && food.form === "fresh";
 }

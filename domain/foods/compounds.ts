@@ -1,5 +1,5 @@
 /** Resolves names that hold two foods and that the catalogue does not list: "Tuna baguette". */
-import { getFood, isKindOf, listLineage } from "./catalogue";
+import { getFood, getFoods, isKindOf, isMeatOrFish, listLineage } from "./catalogue";
 import type { DishRole, Food } from "./types";
 
 type FoodTest = (food: Food) => boolean;
@@ -18,9 +18,6 @@ function matchRoles(...roles: DishRole[]): FoodTest {
   return (food) => roles.includes(food.role);
 }
 
-const isMeatOrFish: FoodTest = (food) =>
-  food.category === "meat" || food.category === "fish" || food.role === "cooked-meat";
-
 const isSavoryFilling: FoodTest = (food) =>
   isMeatOrFish(food) ||
   food.id === "vegetables" ||
@@ -36,11 +33,37 @@ export const isSweetFlavor = matchFamilies(
   "coffee",
 );
 
+const isPlantMilk = matchFamilies("plant-milk");
+
+const isPlantBase: FoodTest = (food) =>
+  matchRoles("nut", "grain", "rice")(food) || matchFamilies("oats", "soy-sauce")(food);
+
+const isSauceClass: FoodTest = (food) => ["sauce", "dip", "spread"].includes(food.id);
+const isSauceOrSpread = matchRoles(
+  "butter",
+  "condiment",
+  "cooking-sauce",
+  "dip",
+  "dressing",
+  "soft-cheese",
+  "sweet-spread",
+);
+
+const DISH_IDS_BY_ROLE: Partial<Record<DishRole, string>> = {
+  rice: "rice-dish",
+  pasta: "pasta-dish",
+  noodle: "noodle-dish",
+  grain: "cooked-grains",
+};
+
 const COMPOUND_RULES: CompoundRule[] = [
+  { isModifier: isPlantMilk, isHead: matchFamilies("milk"), resultId: "plant-milk" },
+  { isModifier: isPlantMilk, isHead: matchFamilies("yogurt"), resultId: "plant-yogurt" },
+  { isModifier: isPlantMilk, isHead: matchRoles("cream"), resultId: "plant-cream" },
   { isModifier: isSweetFlavor, isHead: matchFamilies("yogurt"), resultId: "flavored-yogurt" },
   { isModifier: isSweetFlavor, isHead: matchFamilies("milk"), resultId: "chocolate-milk" },
   { isModifier: isSweetFlavor, isHead: matchFamilies("squash"), resultId: "cordial" },
-  { isModifier: matchRoles("nut", "grain"), isHead: matchFamilies("milk"), resultId: "plant-milk" },
+  { isModifier: isPlantBase, isHead: matchFamilies("milk"), resultId: "plant-milk" },
   { isModifier: matchRoles("nut"), isHead: matchFamilies("butter"), resultId: "nut-butter" },
   {
     isModifier: matchFamilies("chocolate", "candy", "marshmallows"),
@@ -76,6 +99,8 @@ const COMPOUND_RULES: CompoundRule[] = [
 export function resolveCompound(modifier: Food, head: Food): Food {
   // "Cheddar cheese", "Penne pasta"
   if (isKindOf(modifier, head.id)) return modifier;
+  // "Aioli dip", "Tzatziki sauce"
+  if (isSauceClass(head) && isSauceOrSpread(modifier)) return modifier;
   const rule = COMPOUND_RULES.find(
     ({ isModifier, isHead }) => isHead(head) && isModifier(modifier),
   );
@@ -84,8 +109,11 @@ export function resolveCompound(modifier: Food, head: Food): Food {
 
 /** Returns the cooked dish that `foods` make when one is a starch: "Chicken with rice". */
 export function findStarchDish(foods: readonly Food[]): Food | undefined {
-  const starch = foods.find(matchRoles("rice", "pasta", "noodle"));
-  return starch && getFood(`${starch.role}-dish`);
+  const ingredients = foods.flatMap((food) =>
+    food.role === "cooked-starch" ? getFoods(food.ingredientIds) : food,
+  );
+  const dishId = ingredients.map((food) => DISH_IDS_BY_ROLE[food.role]).find(Boolean);
+  return dishId ? getFood(dishId) : undefined;
 }
 
 /** Returns the nearest food that both arguments are a kind of: fruit, for apples and pears. */

@@ -4,6 +4,8 @@ import { FREEZER_REFUSALS, isFreezerRefusal } from "./data/freezerRefusals";
 import { findItemFood } from "./findFood";
 import { parseName } from "./parseName";
 import type { Food, NamedItem } from "./types";
+import { isThawedWord } from "./vocabulary";
+import { createWordTest } from "./words";
 
 export type FreezerAdvice =
   | { canFreeze: true; prepare: string; thaw: string; frozenDays: number; thawedDays: number }
@@ -21,11 +23,15 @@ const FREEZING_BY_CATEGORY: Record<Category, Food["freezing"]> = {
   other: "unknown",
 };
 
+const isTinWord = createWordTest("can canned");
+const isOpenedWord = createWordTest("open opened half leftover");
+
 function getFreezing(item: NamedItem, food: Food | undefined): Food["freezing"] {
   const { words } = parseName(item.name);
-  if (words.includes("frozen")) return "already-frozen";
+  if (words.some(isThawedWord) || words.includes("frozen")) return "already-frozen";
+  const isSealedTin = words.some(isTinWord) && !words.some(isOpenedWord);
+  if (isSealedTin && food?.freezing !== "fizzy") return "sealed-tin";
   if (food) return food.freezing;
-  if (words.includes("canned")) return "sealed-tin";
   if (words.includes("dried")) return "long-life";
   return FREEZING_BY_CATEGORY[item.category ?? "other"];
 }

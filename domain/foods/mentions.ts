@@ -41,7 +41,9 @@ function resolveMention(phrase: Phrase, words: readonly string[]): Food | undefi
   if (isSometimesVerb(text) && isObjectMarker(words[end])) return undefined;
   const context = words.slice(Math.max(0, start - SEASONING_CONTEXT_WORDS), start);
   const isSeasoning =
-    text === "pepper" && context.at(-1) !== "the" && context.some(isSeasoningWord);
+    text === "pepper" &&
+    context.at(-1) !== "the" &&
+    (context.some(isSeasoningWord) || words[end + 1] === "taste");
   return isSeasoning ? getFood("black-pepper") : food;
 }
 

@@ -1,30 +1,35 @@
 /** Finds the food that an item's name refers to. No match is preferred to a doubtful one. */
 import { getFood, isKindOf } from "./catalogue";
 import { findCommonFamily, findStarchDish, isSweetFlavor, resolveCompound } from "./compounds";
-import { findPhrases, getFoodsByPhrase, type Phrase } from "./phrases";
-import { correctSpelling } from "./spelling";
+import { findPhrases, type Phrase } from "./phrases";
 import type { Food } from "./types";
 import { applyVariant, isVariantWord } from "./variants";
 import {
   isColorWord,
+  isLeadingHead,
   isNeutralWord,
   isNonFoodWord,
   isPreposition,
+  isRawWord,
   isStandaloneAlias,
+  isThawedWord,
   isWeakHead,
+  NON_FOOD_ENDING,
 } from "./vocabulary";
-import { toWords } from "./words";
+import { toOrderedWords } from "./wordOrder";
 
-const CLAUSE_SEPARATORS = /[()[\],;:–—]| - /;
 const MAX_CACHED_NAMES = 10_000;
 
 /** Products whose flavour is often typed last: "Yogurt strawberry". */
 const FLAVORED_PRODUCT_IDS = ["yogurt", "ice-cream", "jam", "drinks", "plant-milk"];
 
+/** Descriptions that only a tinned food has: "Peaches in syrup". */
+const CANNING_LIQUID = /^in (\w+ )?(brine|syrup)$/;
+
 export interface ParsedName {
-  food: Food | undefined;
-  /** The phrase that names the food, before any word changed it to a cooked or other variant. */
-  head: Phrase | undefined;
+  food?: Food;
+  /** The phrase that names the food, before another word made it a compound or a variant. */
+  head?: Phrase;
   /** Every catalogue phrase in the name, `head` included. */
   phrases: readonly Phrase[];
   words: readonly string[];
@@ -34,87 +39,79 @@ function isDescriptiveWord(word: string): boolean {
   return isNeutralWord(word) || isColorWord(word) || isVariantWord(word);
 }
 
-/** Returns the words of `name` in spoken order: "Milk, almond" becomes "almond milk". */
-function orderWords(name: string): string[] {
-  const clauses = name.split(CLAUSE_SEPARATORS).map((text) => toWords(text).map(correctSpelling));
-  const [main = [], ...qualifiers] = clauses.filter((words) => words.length > 0);
-  return qualifiers.reduce((words, qualifier) => {
-    const appended = [...words, ...qualifier];
-    const isInOrder =
-      isPreposition(qualifier[0]) ||
-      getFoodsByPhrase().has(appended.join(" ")) ||
-      words.every(isNeutralWord);
-    const prepended = [...qualifier, ...words];
-    return isInOrder && !getFoodsByPhrase().has(prepended.join(" ")) ? appended : prepended;
-  }, main);
-}
-
 function isInPhrase(index: number, phrases: readonly Phrase[]): boolean {
   return phrases.some(({ start, end }) => start <= index && index < end);
 }
 
-/** Returns the index of the preposition that follows the first food, or else the word count. */
-function findSubjectEnd(words: readonly string[], phrases: readonly Phrase[]): number {
-  const index = words.findIndex(
-    (word, wordIndex) =>
+/** Returns the words before the first preposition, skipping those of "Bone-in" or "Bowl with". */
+function getSubject({ words, phrases }: ParsedName): readonly string[] {
+  const end = words.findIndex(
+    (word, index) =>
       isPreposition(word) &&
-      !isInPhrase(wordIndex, phrases) &&
-      phrases.some((phrase) => phrase.end <= wordIndex),
+      !isInPhrase(index, phrases) &&
+      (phrases.some((phrase) => phrase.end <= index) || !isNeutralWord(words[index - 1])),
   );
-  return index === -1 ? words.length : index;
+  return end === -1 ? words : words.slice(0, end);
 }
 
-/** Returns the phrase that names the food, and the phrase that modifies it. */
-function selectHead(words: readonly string[], phrases: readonly Phrase[]): (Phrase | undefined)[] {
-  const last = phrases.at(-1);
-  const previous = phrases.at(-2);
-  if (!last || !previous) return [last];
-  const isAlternative =
-    words[previous.end] === "or" && previous.food.category === last.food.category;
-  const isCutOfPrevious = isWeakHead(last.text) && previous.end === last.start;
-  if (isAlternative || isCutOfPrevious) return [previous];
-  const isTrailingFlavor =
-    isSweetFlavor(last.food) && FLAVORED_PRODUCT_IDS.some((id) => isKindOf(previous.food, id));
-  return isTrailingFlavor ? [previous, last] : [last, previous];
-}
-
-function resolveFood(
-  words: readonly string[],
+/** Returns the phrase that names the food in `subject`, and the phrase that modifies it. */
+function selectHead(
+  subject: readonly string[],
   phrases: readonly Phrase[],
-): Pick<ParsedName, "food" | "head"> | undefined {
-  const subject = words.slice(0, findSubjectEnd(words, phrases));
-  const subjectPhrases = phrases.filter((phrase) => phrase.end <= subject.length);
-  const [head, modifier] = selectHead(words, subjectPhrases);
-  // An unknown last word is the real head noun: "Chicken seasoning rub", "Apple corer".
-  if (!head || !subject.slice(subjectPhrases.at(-1)?.end).every(isDescriptiveWord))
-    return undefined;
-  if (isStandaloneAlias(head.text) && !subject.slice(0, head.start).every(isDescriptiveWord)) {
-    return undefined;
+): { head?: Phrase; modifier?: Phrase } {
+  const last = phrases.at(-1);
+  if (!last || NON_FOOD_ENDING.test(subject.join(" "))) return {};
+  // An unknown last word is the real head noun: "Apple corer".
+  if (!subject.slice(last.end).every(isDescriptiveWord) && !isLeadingHead(last.text)) return {};
+  if (isStandaloneAlias(last.text) && !subject.slice(0, last.start).every(isDescriptiveWord)) {
+    return {};
   }
 
-  const isList = modifier !== undefined && words[modifier.end] === "and";
-  const hasSideFood = phrases.length > subjectPhrases.length && words[subject.length] !== "for";
-  const dish = (isList || hasSideFood) && findStarchDish(phrases.map((phrase) => phrase.food));
-  const combine = isList ? findCommonFamily : resolveCompound;
-  const baseFood = dish || (modifier ? combine(modifier.food, head.food) : head.food);
+  const previous = phrases.at(-2);
+  if (!previous) return { head: last };
+  const isAlternative = subject[previous.end] === "or" && previous.food.role === last.food.role;
+  const isCutOfPrevious = isWeakHead(last.text) && previous.end === last.start;
+  if (isAlternative || isCutOfPrevious) return { head: previous, modifier: phrases.at(-3) };
+  const isTrailingFlavor =
+    isSweetFlavor(last.food) && FLAVORED_PRODUCT_IDS.some((id) => isKindOf(previous.food, id));
+  return isTrailingFlavor ? { head: previous, modifier: last } : { head: last, modifier: previous };
+}
+
+function resolveFood(name: ParsedName): Pick<ParsedName, "food" | "head"> | undefined {
+  const subject = getSubject(name);
+  const description = name.words.slice(subject.length);
+  const subjectPhrases = name.phrases.filter((phrase) => phrase.end <= subject.length);
+  const { head, modifier } = selectHead(subject, subjectPhrases);
+  if (!head) return undefined;
+
+  const isList = modifier !== undefined && subject[modifier.end] === "and";
+  const hasSideFood = name.phrases.length > subjectPhrases.length && description[0] !== "for";
+  const dish = (isList || hasSideFood) && findStarchDish(name.phrases.map(({ food }) => food));
+  const combineFoods = isList ? findCommonFamily : resolveCompound;
+  const baseFood = dish || (modifier ? combineFoods(modifier.food, head.food) : head.food);
   if (!baseFood) return undefined;
 
+  // A weak head can also be a variant marker: "Veal mince", "Chicken leftovers".
   const namingPhrases = subjectPhrases.filter((phrase) => !isWeakHead(phrase.text));
   const listModifiers = (start: number) =>
     subject.filter((_, index) => index >= start && !isInPhrase(index, namingPhrases));
-  const food = applyVariant(baseFood, listModifiers(0), listModifiers(modifier?.end ?? 0));
-  return { food, head };
+  const modifiers = CANNING_LIQUID.test(description.join(" ")) ? ["canned"] : listModifiers(0);
+  const localStart = modifier && !isKindOf(modifier.food, baseFood.id) ? modifier.end : 0;
+  return { food: applyVariant(baseFood, modifiers, listModifiers(localStart)), head };
 }
 
-function parseUncachedName(name: string): ParsedName {
-  const words = orderWords(name);
-  const phrases = findPhrases(words);
-  const unmatched = { food: undefined, head: undefined, phrases, words };
-  if (words.some((word, index) => isNonFoodWord(word) && !isInPhrase(index, phrases))) {
-    return unmatched;
-  }
-  const fallback = words.includes("leftover") ? { food: getFood("leftovers") } : undefined;
-  return { ...unmatched, ...(resolveFood(words, phrases) ?? fallback) };
+function parseUncachedName(text: string): ParsedName {
+  const words = toOrderedWords(text);
+  const isRaw = words.some(isRawWord);
+  const isThawed = words.some(isThawedWord);
+  const phrases = findPhrases(
+    words,
+    ({ form }) => !(isRaw && form === "cooked") && !(isThawed && form === "frozen"),
+  );
+  const name = { words, phrases };
+  if (words.some((word, index) => isNonFoodWord(word) && !isInPhrase(index, phrases))) return name;
+  const fallback = words.includes("leftover") && !isRaw ? { food: getFood("leftovers") } : {};
+  return { ...name, ...(resolveFood(name) ?? fallback) };
 }
 
 const parsedNames = new Map<string, ParsedName>();

@@ -6,31 +6,37 @@ import { toWords } from "./words";
 
 const MAX_PHRASE_WORDS = 4;
 
-/** An occurrence of a food's name in a list of words, from `start` up to but excluding `end`. */
-export interface Phrase {
+interface PhraseEntry {
   food: Food;
+  /** Index in `food.varieties`; -1 for a name that covers every variety. */
+  varietyIndex: number;
+}
+
+/** An occurrence of a food's name in a list of words, from `start` up to but excluding `end`. */
+export interface Phrase extends PhraseEntry {
   text: string;
   start: number;
   end: number;
 }
 
-export const getFoodsByPhrase = createLazy(() => {
-  const foodsByPhrase = new Map<string, Food>();
+export const getPhraseIndex = createLazy(() => {
+  const index = new Map<string, PhraseEntry>();
   for (const food of FOODS) {
     for (const name of [food.name, ...food.aliases]) {
-      foodsByPhrase.set(toWords(name).join(" "), food);
+      const varietyIndex = food.varieties.findIndex((synonyms) => synonyms.includes(name));
+      index.set(toWords(name).join(" "), { food, varietyIndex });
     }
   }
-  return foodsByPhrase;
+  return index;
 });
 
 type FoodFilter = (food: Food) => boolean;
 
-function findPhraseEndingAt(words: readonly string[], end: number, accepts?: FoodFilter) {
+function findPhraseEndingAt(words: readonly string[], end: number, accepts: FoodFilter) {
   for (let start = Math.max(0, end - MAX_PHRASE_WORDS); start < end; start++) {
     const text = words.slice(start, end).join(" ");
-    const food = getFoodsByPhrase().get(text);
-    if (food && (!accepts || accepts(food))) return { food, text, start, end };
+    const entry = getPhraseIndex().get(text);
+    if (entry && accepts(entry.food)) return { ...entry, text, start, end };
   }
   return undefined;
 }
@@ -39,7 +45,7 @@ function findPhraseEndingAt(words: readonly string[], end: number, accepts?: Foo
  * Returns the non-overlapping phrases in `words`, in reading order. English compounds end in
  * their head noun, so the search runs from the last word and takes the longest phrase first.
  */
-export function findPhrases(words: readonly string[], accepts?: FoodFilter): Phrase[] {
+export function findPhrases(words: readonly string[], accepts: FoodFilter): Phrase[] {
   const phrases: Phrase[] = [];
   let end = words.length;
   while (end > 0) {

@@ -12,6 +12,8 @@ interface PortionedItem extends NamedItem {
 /** A larger bare count of a food that has no piece weight is read as one pack: "20" green beans. */
 const MAX_BARE_PACK_COUNT = 6;
 
+const MAX_PORTIONS = 999;
+
 function getPortionSize(item: NamedItem): PortionSize {
   const food = findItemFood(item);
   const roleSize = PORTION_SIZES[food?.role ?? "none"];
@@ -42,7 +44,7 @@ function estimateStock(quantityText: string, size: PortionSize) {
     pack: size.packGrams,
   };
   const portions = Math.round((quantity.amount * gramsByUnit[quantity.unit]) / size.portionGrams);
-  return { portions: Math.max(1, portions), packCount: quantity.packCount };
+  return { portions: Math.min(Math.max(1, portions), MAX_PORTIONS), packCount: quantity.packCount };
 }
 
 /** Returns the stored `portions`, or else an estimate from `quantity`; an integer of at least 1. */

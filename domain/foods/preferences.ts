@@ -1,6 +1,6 @@
 /** Applies the user's diet, allergens and avoided foods. A doubtful item is not allowed. */
 import type { Allergen, Diet, Preferences } from "../model";
-import { getFoods } from "./catalogue";
+import { areRelated, getFoods, isFreshProduce, isKindOf } from "./catalogue";
 import { findItemFood } from "./findFood";
 import { parseName, type ParsedName } from "./parseName";
 import type { DietClass, Food, NamedItem } from "./types";
@@ -9,8 +9,9 @@ type Restrictions = Pick<Preferences, "diet" | "avoidedAllergens" | "avoidedFood
 
 /** What an item may contain, judged by its whole name. */
 interface Composition {
-  /** Every food in the name, with its families and usual ingredients. */
-  foods: Food[];
+  food: Food;
+  /** Every food in the name, and the foods that those are made from. */
+  ingredients: Food[];
   allergens: Allergen[];
   /** Index in `DIET_ORDER` of the strictest diet that allows the item. */
   dietLevel: number;
@@ -22,16 +23,16 @@ const DIET_ORDER: readonly DietClass[] = ["vegan", "vegetarian", "pescatarian", 
 /** Claims in a name that overrule the catalogue's tags. Patterns match normalised words. */
 const LABELS: { pattern: RegExp; diet?: Diet; freeFrom: Allergen[] }[] = [
   {
-    pattern: /(?<!non )\b(vegan|plant based)\b/,
+    pattern: /\b(vegan|plant based)\b/,
     diet: "vegan",
     freeFrom: ["milk", "egg", "fish", "shellfish"],
   },
   {
-    pattern: /(?<!non )\b(vegetarian|meatless)\b/,
+    pattern: /\b(vegetarian|meatless)\b/,
     diet: "vegetarian",
     freeFrom: ["fish", "shellfish"],
   },
-  { pattern: /\bnondairy\b/, freeFrom: ["milk"] },
+
   { pattern: /\bgluten free\b/, freeFrom: ["gluten"] },
 ];
 
@@ -64,49 +65,75 @@ const FOOD_IDS_BY_TERM = new Map([
   ["spicy food", ["chili-peppers"]],
 ]);
 
+const LIST_SEPARATORS = /[,;]| and /;
+
+function getDietLevel(diet: DietClass | null | undefined): number {
+  return DIET_ORDER.indexOf(diet ?? "omnivore");
+}
+
 export function hasRestrictions({ diet, avoidedAllergens, avoidedFoods }: Restrictions): boolean {
   return diet !== null || avoidedAllergens.length > 0 || avoidedFoods.length > 0;
 }
 
-function expandFoods(foods: readonly Food[]): Food[] {
+/** Returns `foods` and, recursively, the foods that they are made from. */
+function addIngredients(foods: readonly Food[]): Food[] {
   const expanded = new Set(foods);
-  for (const food of expanded) {
-    getFoods([...food.familyIds, ...food.ingredientIds]).forEach((other) => expanded.add(other));
-  }
+  for (const food of expanded) getFoods(food.ingredientIds).forEach((other) => expanded.add(other));
   return [...expanded];
 }
 
-function getComposition(food: Food, { head, phrases, words }: ParsedName): Composition {
-  const otherPhrases = phrases.filter((phrase) => phrase !== head && words[phrase.end] !== "free");
-  const namedFoods = [food, ...otherPhrases.map((phrase) => phrase.food)];
-  const labels = LABELS.filter((label) => label.pattern.test(words.join(" ")));
+/** Lists the foods in a name, except those that it rules out: "egg-free", "vegan sausages". */
+function listNamedFoods(food: Food, { head, phrases, words }: ParsedName): Food[] {
+  const isSubstitute =
+    head && food.form === "fresh" && getDietLevel(food.diet) < getDietLevel(head.food.diet);
+  const presentPhrases = phrases.filter(
+    (phrase) =>
+      words[phrase.end] !== "free" && !(isSubstitute && areRelated(phrase.food, head.food)),
+  );
+  // A family's tags cover its worst member, so they must not taint "Sriracha sauce".
+  const otherFoods = presentPhrases
+    .map((phrase) => phrase.food)
+    .filter((other) => !isKindOf(food, other.id));
+  return [food, ...otherFoods];
+}
+
+function getComposition(food: Food, name: ParsedName): Composition {
+  const namedFoods = listNamedFoods(food, name);
+  const labels = LABELS.filter((label) => label.pattern.test(name.words.join(" ")));
   return {
-    foods: expandFoods(namedFoods),
+    food,
+    ingredients: addIngredients(namedFoods),
     allergens: namedFoods
       .flatMap((namedFood) => namedFood.allergens)
       .filter((allergen) => !labels.some((label) => label.freeFrom.includes(allergen))),
     dietLevel: Math.min(
-      Math.max(...namedFoods.map((namedFood) => DIET_ORDER.indexOf(namedFood.diet))),
-      ...labels.map((label) => DIET_ORDER.indexOf(label.diet ?? "omnivore")),
+      Math.max(...namedFoods.map((namedFood) => getDietLevel(namedFood.diet))),
+      ...labels.map((label) => getDietLevel(label.diet)),
     ),
-    words,
+    words: name.words.filter((_, index) => name.words[index + 1] !== "free"),
   };
 }
 
 function containsAvoidedFood(composition: Composition, avoidedName: string): boolean {
+  const { food, ingredients, allergens, words } = composition;
   const avoided = parseName(avoidedName);
   const term = avoided.words.join(" ");
-  const avoidedIds = FOOD_IDS_BY_TERM.get(term) ?? [avoided.food?.id];
-  const avoidedAllergens = ALLERGENS_BY_TERM.get(term) ?? [];
-  const isNamed = (word: string) =>
-    composition.words.some(
-      (other, index) => other === word && composition.words[index + 1] !== "free",
-    );
-  return (
-    composition.foods.some((food) => avoidedIds.includes(food.id)) ||
-    composition.allergens.some((allergen) => avoidedAllergens.includes(allergen)) ||
-    (avoided.words.length > 0 && avoided.words.every(isNamed))
+  const avoidedFoods = getFoods(
+    FOOD_IDS_BY_TERM.get(term) ?? (avoided.food ? [avoided.food.id] : []),
   );
+  const hasAvoidedFood = avoidedFoods.some(
+    (avoidedFood) =>
+      ingredients.some((ingredient) => isKindOf(ingredient, avoidedFood.id)) ||
+      // "Mince" may be pork.
+      (food.isGeneric && isKindOf(avoidedFood, food.id)),
+  );
+  if (hasAvoidedFood) return true;
+
+  const avoidedAllergens = ALLERGENS_BY_TERM.get(term);
+  if (avoidedAllergens) return allergens.some((allergen) => avoidedAllergens.includes(allergen));
+  // Fresh produce is a single food, whatever its name says: "Cherry tomatoes".
+  if (avoided.food && isFreshProduce(food)) return false;
+  return term !== "" && avoided.words.every((word) => words.includes(word));
 }
 
 /** While any restriction is set, a food that the catalogue does not know is not allowed. */
@@ -119,8 +146,10 @@ export function isAllowedByPreferences(item: NamedItem, preferences: Restriction
 
   const composition = getComposition(food, parseName(item.name));
   return (
-    composition.dietLevel <= DIET_ORDER.indexOf(diet ?? "omnivore") &&
+    composition.dietLevel <= getDietLevel(diet) &&
     !composition.allergens.some((allergen) => avoidedAllergens.includes(allergen)) &&
-    !avoidedFoods.some((avoidedName) => containsAvoidedFood(composition, avoidedName))
+    !avoidedFoods
+      .flatMap((entry) => entry.split(LIST_SEPARATORS))
+      .some((avoidedName) => containsAvoidedFood(composition, avoidedName))
   );
 }

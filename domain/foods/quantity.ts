@@ -24,7 +24,7 @@ const NUMBERS_BY_WORD = new Map(
   Object.entries({
     ...{ one: 1, two: 2, three: 3, four: 4, five: 5, six: 6, seven: 7, eight: 8, nine: 9, ten: 10 },
     ...{ eleven: 11, twelve: 12, dozen: 12, doz: 12, couple: 2, pair: 2, few: 3, several: 4 },
-    ...{ half: 1 / 2, third: 1 / 3, quarter: 1 / 4, little: 1 / 4, empty: 1 / 8 },
+    ...{ half: 1 / 2, part: 1 / 2, third: 1 / 3, quarter: 1 / 4, little: 1 / 4, empty: 1 / 8 },
   }),
 );
 
@@ -46,7 +46,7 @@ function normalizeNumbers(text: string): string {
     .replace(/(\d+) +(\d+)\/([1-9]\d*)(?! full)/g, (_, whole, numerator, denominator) =>
       String(Number(whole) + numerator / denominator),
     )
-    .replace(/(\d+) ?(?:-|–|to|or) ?\d+/g, "$1")
+    .replace(/(\d+) ?(?:-|–|to|or|of|out of) ?\d+/g, "$1")
     .replace(/\b([3-9]|\d\d)[ -]?(?:pack|pk)\b/g, "pack of $1");
 }
 

@@ -1,77 +1,63 @@
 /** Scores how likely it is that two names describe the same item. */
-import { isKindOf, listLineage } from "./catalogue";
-import { findItemFood } from "./findFood";
-import { parseName } from "./parseName";
-import type { Food, NamedItem } from "./types";
-import { isColorWord, isNeutralWord, isPreposition } from "./vocabulary";
+import { areRelated, getFoods } from "./catalogue";
+import type { NameProfile } from "./nameProfile";
+import type { Food } from "./types";
 
-/** The features of a name that are compared. */
-export interface NameProfile {
-  food: Food | undefined;
-  /** `food` and its families, nearest first. */
-  lineage: readonly Food[];
-  /** Other foods in the name: strawberries, in "Strawberry jam". */
-  flavors: readonly Food[];
-  colors: readonly string[];
-  words: readonly string[];
-  /** `words` without packaging, amounts and other neutral words. */
-  keywords: readonly string[];
-}
-
-/** Base scores. Word overlap adds up to 1, so it orders pairs within a tier only. */
-const SAME_FOOD_SCORE = 6;
-const FAMILY_SCORE = 4;
+/** Base scores. Word overlap adds at most 1, so it only orders pairs that share a base score. */
+const SAME_FOOD_SCORE = 8;
+const TYPICAL_KIND_SCORE = 6;
+const KIND_SCORE = 4;
 const SHARED_WORDS_SCORE = 2;
 
-export function createNameProfile(item: NamedItem): NameProfile {
-  const { head, phrases, words } = parseName(item.name);
-  const food = findItemFood(item);
-  const keywords = words.filter((word) => !isNeutralWord(word) && !isPreposition(word));
-  return {
-    food,
-    lineage: food ? listLineage(food) : [],
-    flavors: phrases.filter((phrase) => phrase !== head).map((phrase) => phrase.food),
-    colors: words.filter(isColorWord),
-    words,
-    keywords: keywords.length > 0 ? keywords : words,
-  };
+/** Families so broad that membership is no evidence: "Sauce" is rarely the mustard. */
+const BROAD_FAMILY_IDS = ["vegetables", "fruit", "drinks", "sauce", "spices"];
+
+function countShared(first: readonly string[], second: readonly string[]): number {
+  return first.filter((word) => second.includes(word)).length;
 }
 
-function measureOverlap(first: readonly string[], second: readonly string[]): number {
-  const sharedCount = first.filter((word) => second.includes(word)).length;
-  return sharedCount / Math.max(first.length, second.length, 1);
+function coversFoods(foods: readonly Food[], requiredFoods: readonly Food[]): boolean {
+  return requiredFoods.every((required) => foods.some((food) => areRelated(food, required)));
 }
 
-function areRelated(first: Food, second: Food): boolean {
-  return isKindOf(first, second.id) || isKindOf(second, first.id);
+/** Scores `general` as a vaguer name for `specific`: "Cheese" for "Cheddar". */
+function scoreKind(specific: NameProfile, general: NameProfile): number {
+  const { food } = specific;
+  const family = general.food;
+  if (!food || !family || !specific.lineage.includes(family)) return 0;
+  // A tub of cream cheese is never reported as just "Cheese".
+  if (food.role === "soft-cheese") return 0;
+  const needsSharedWord = BROAD_FAMILY_IDS.includes(family.id) || food.form !== family.form;
+  if (needsSharedWord && countShared(specific.keywords, general.keywords) === 0) return 0;
+  const contents = [...specific.flavors, ...getFoods(food.ingredientIds)];
+  if (!coversFoods(contents, general.flavors)) return 0;
+  return food.role === family.role ? TYPICAL_KIND_SCORE : KIND_SCORE;
 }
 
-/** Returns true when both lists have members and no two of them are alike. */
-function areDisjoint<Value>(
-  first: readonly Value[],
-  second: readonly Value[],
-  areAlike: (first: Value, second: Value) => boolean,
-): boolean {
-  if (first.length === 0 || second.length === 0) return false;
-  return !first.some((value) => second.some((other) => areAlike(value, other)));
+/** One name must contain the other and end in the same noun: "Kvass" and "Ochakovo kvass". */
+function scoreWords({ keywords: first }: NameProfile, { keywords: second }: NameProfile): number {
+  const sharedCount = countShared(first, second);
+  const isContained = sharedCount >= Math.min(first.length, second.length);
+  return isContained && first.at(-1) === second.at(-1) ? SHARED_WORDS_SCORE : 0;
 }
 
 function getBaseScore(first: NameProfile, second: NameProfile): number {
-  if (first.food && second.food) {
-    if (first.food === second.food) return SAME_FOOD_SCORE;
-    if (first.lineage.includes(second.food) || second.lineage.includes(first.food)) {
-      return FAMILY_SCORE;
-    }
-    return 0;
+  if (!first.food && !second.food) return scoreWords(first, second);
+  if (first.food === second.food) return SAME_FOOD_SCORE;
+  return Math.max(scoreKind(first, second), scoreKind(second, first));
+}
+
+function hasConflict(first: NameProfile, second: NameProfile): boolean {
+  for (const [attribute, value] of first.attributes) {
+    if ((second.attributes.get(attribute) ?? value) !== value) return true;
   }
-  return measureOverlap(first.keywords, second.keywords) === 1 ? SHARED_WORDS_SCORE : 0;
+  return !coversFoods(first.flavors, second.flavors) && !coversFoods(second.flavors, first.flavors);
 }
 
 /** Returns 0 for different items; otherwise a positive score that is higher for a likelier pair. */
 export function scoreSimilarity(first: NameProfile, second: NameProfile): number {
   const baseScore = getBaseScore(first, second);
-  if (baseScore === 0) return 0;
-  if (areDisjoint(first.flavors, second.flavors, areRelated)) return 0;
-  if (areDisjoint(first.colors, second.colors, Object.is)) return 0;
-  return baseScore + measureOverlap(first.words, second.words);
+  if (baseScore === 0 || hasConflict(first, second)) return 0;
+  const wordCount = Math.max(first.words.length, second.words.length);
+  return baseScore + countShared(first.words, second.words) / wordCount;
 }

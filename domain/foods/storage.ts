@@ -4,7 +4,7 @@ import type { Category, Location } from "../model";
 import { findItemFood } from "./findFood";
 import { parseName } from "./parseName";
 import type { Food, FoodRisk, NamedItem } from "./types";
-import { isRawWord } from "./vocabulary";
+import { isRawWord, isThawedWord } from "./vocabulary";
 import { createWordTest } from "./words";
 
 /** Longest published fridge life: the UK Food Standards Agency's for rice, else the USDA's. */
@@ -36,6 +36,8 @@ const OPENED_DAYS_BY_CATEGORY: Record<Category, number> = {
   other: 14,
 };
 
+const MIN_TINNED_DAYS = 30;
+
 const isPreservedWord = createWordTest("can canned jarred dried cured pickled frozen jerky");
 
 function isPerishableCategory(category: Category | undefined): boolean {
@@ -56,22 +58,38 @@ export function getShelfDays(food: Food, location: Location): number {
   return food.shelfDays[location] ?? (food.category === "produce" ? 1 : 0);
 }
 
+/** A dish that is filed under "other" in the pantry is the tin or the packet: "Tomato soup". */
+function isPackagedDish(item: NamedItem, food: Food | undefined, location: Location): boolean {
+  return location === "pantry" && item.category === "other" && food?.role === "prepared-meal";
+}
+
 function findRisk(item: NamedItem, location: Location): FoodRisk | undefined {
   const food = findItemFood(item);
-  if (food?.form === "frozen") return undefined;
-  if (food?.risk) return food.risk;
   const { words } = parseName(item.name);
+  if (food?.form === "frozen" || isPackagedDish(item, food, location)) return undefined;
+  if (food?.risk) return food.risk;
+
   const categoryRisk = item.category && RISK_BY_CATEGORY[item.category];
+  if (words.some(isPreservedWord) && !words.some(isThawedWord)) return undefined;
   if (words.some(isRawWord)) return categoryRisk;
-  if (words.some(isPreservedWord) || location === "pantry") return undefined;
+  if (location === "pantry") return undefined;
   // Cooking makes leftovers of any food, including one that has no cooked entry, such as tofu.
   const isCookedAtHome = item.category === "cooked" && food?.form !== "cooked";
   return !food || isCookedAtHome ? categoryRisk : undefined;
 }
 
+/** "Tuna" and "Sardines" resolve to tins, but a short estimate shows that the fish is fresh. */
+function isFreshFish(item: NamedItem & { daysLeft: number }): boolean {
+  return (
+    item.daysLeft < MIN_TINNED_DAYS &&
+    findItemFood(item)?.role === "tinned-fish" &&
+    !parseName(item.name).words.some(isPreservedWord)
+  );
+}
+
 /** Shortens `daysLeft` to the published limit for a risky food. It never lengthens it. */
 export function clampDaysLeft(item: NamedItem & { daysLeft: number }, location: Location): number {
-  const risk = findRisk(item, location);
+  const risk = isFreshFish(item) ? "raw-fish" : findRisk(item, location);
   return risk ? Math.min(item.daysLeft, MAX_DAYS_BY_RISK[risk]) : item.daysLeft;
 }
 
@@ -107,7 +125,7 @@ export function getStorageWarning(item: NamedItem & { location: Location }): str
   const needsChilling = food
     ? food.shelfDays[item.location] === undefined
     : isPerishableCategory(item.category) && !parseName(item.name).words.some(isPreservedWord);
-  if (!needsChilling) return null;
+  if (!needsChilling || isPackagedDish(item, food, item.location)) return null;
   if (food?.form === "frozen")
     return "This belongs in the freezer. Once thawed, use it within a day.";
   if (food?.category === "produce") return "This stays fresh for longer in the fridge.";

@@ -122,6 +122,7 @@ export type FreezerMethod =
   | "cream"
   | "crumble"
   | "cubes"
+  | "decant"
   | "dough"
   | "egg"
   | "flatbread"
@@ -177,6 +178,8 @@ export interface Food {
   name: string;
   /** UK names and other synonyms. */
   aliases: readonly string[];
+  /** Groups of names that share these figures but are different products: Sprite and Fanta. */
+  varieties: readonly (readonly string[])[];
   emoji: string;
   category: Category;
   form: FoodForm;

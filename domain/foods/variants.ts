@@ -1,8 +1,8 @@
 /** Resolves words that change a food into another: cooked, tinned, dried, frozen, vegan. */
-import { isKindOf, listLineage } from "./catalogue";
-import { getFoodsByPhrase } from "./phrases";
+import { getFood, isKindOf, isMeatOrFish, listLineage } from "./catalogue";
+import { getPhraseIndex } from "./phrases";
 import type { Food } from "./types";
-import { isRawWord } from "./vocabulary";
+import { isRawWord, isThawedWord } from "./vocabulary";
 import { createWordTest, toWords } from "./words";
 
 interface VariantRule {
@@ -11,21 +11,31 @@ interface VariantRule {
   prefixes: string[];
   /** True when the marker describes the nearest food only: "roasted garlic chicken" is raw. */
   isLocal?: boolean;
-  /** True when the marker holds even if the name also says "raw" or "thawed". */
-  appliesToRaw?: boolean;
+  /** Matches a word that overrules the marker: "raw" in "Leftover raw chicken". */
+  isNegation?: (word: string) => boolean;
+  /** The variant of every meat and fish. */
+  meatSubstituteId?: string;
 }
 
 /** In order of precedence: frozen cooked shrimp is frozen shrimp. */
 const VARIANT_RULES: VariantRule[] = [
-  { isMarker: createWordTest("vegan plant nondairy"), prefixes: ["vegan"], appliesToRaw: true },
+  {
+    isMarker: createWordTest("vegan plant nondairy"),
+    prefixes: ["vegan"],
+    meatSubstituteId: "meat-substitute",
+  },
   {
     isMarker: createWordTest("vegetarian meatless mock"),
     prefixes: ["vegetarian"],
-    appliesToRaw: true,
+    meatSubstituteId: "quorn",
   },
-  { isMarker: createWordTest("frozen frzn"), prefixes: ["frozen"] },
-  { isMarker: createWordTest("canned can brine"), prefixes: ["canned"] },
-  { isMarker: createWordTest("cooked precooked leftover leftovers"), prefixes: ["cooked"] },
+  { isMarker: createWordTest("frozen"), prefixes: ["frozen"], isNegation: isThawedWord },
+  { isMarker: createWordTest("canned can"), prefixes: ["canned"] },
+  {
+    isMarker: createWordTest("cooked precooked leftover leftovers"),
+    prefixes: ["cooked"],
+    isNegation: isRawWord,
+  },
   { isMarker: createWordTest("dried dehydrated"), prefixes: ["dried"], isLocal: true },
   { isMarker: createWordTest("pickled fermented"), prefixes: ["pickled"], isLocal: true },
   {
@@ -34,14 +44,15 @@ const VARIANT_RULES: VariantRule[] = [
       rotisserie sauteed steamed stewed`),
     prefixes: ["cooked"],
     isLocal: true,
+    isNegation: isRawWord,
   },
   { isMarker: createWordTest("jarred jar"), prefixes: ["jarred", "pickled"] },
   { isMarker: createWordTest("deli"), prefixes: ["deli"] },
   { isMarker: createWordTest("cured"), prefixes: ["cured"], isLocal: true },
   { isMarker: createWordTest("smoked"), prefixes: ["smoked"], isLocal: true },
-  { isMarker: createWordTest("breaded battered"), prefixes: ["breaded"], appliesToRaw: true },
-  { isMarker: createWordTest("ground minced mince"), prefixes: ["ground"], appliesToRaw: true },
-  { isMarker: createWordTest("fresh raw"), prefixes: ["fresh"], appliesToRaw: true },
+  { isMarker: createWordTest("breaded battered"), prefixes: ["breaded"] },
+  { isMarker: createWordTest("ground minced mince"), prefixes: ["ground"] },
+  { isMarker: createWordTest("fresh raw"), prefixes: ["fresh"] },
 ];
 
 export function isVariantWord(word: string): boolean {
@@ -56,7 +67,7 @@ export function findVariant(food: Food, prefixes: readonly string[]): Food | und
   for (const member of listLineage(food)) {
     const names = [member.name, ...member.aliases].map((name) => toWords(name).join(" "));
     const variant = prefixes
-      .flatMap((prefix) => names.map((name) => getFoodsByPhrase().get(`${prefix} ${name}`)))
+      .flatMap((prefix) => names.map((name) => getPhraseIndex().get(`${prefix} ${name}`)?.food))
       .find(Boolean);
     if (variant) return isKindOf(food, variant.id) ? food : variant;
   }
@@ -72,11 +83,13 @@ export function applyVariant(
   modifiers: readonly string[],
   localModifiers: readonly string[],
 ): Food {
-  const isRaw = modifiers.some(isRawWord);
   for (const rule of VARIANT_RULES) {
-    if (isRaw && !rule.appliesToRaw) continue;
     const isMarked = (rule.isLocal ? localModifiers : modifiers).some(rule.isMarker);
-    const variant = isMarked ? findVariant(food, rule.prefixes) : undefined;
+    if (!isMarked || (rule.isNegation && modifiers.some(rule.isNegation))) continue;
+    const variant =
+      rule.meatSubstituteId && isMeatOrFish(food)
+        ? getFood(rule.meatSubstituteId)
+        : findVariant(food, rule.prefixes);
     if (variant) return variant;
   }
   return food;

@@ -5,7 +5,8 @@ const PACKAGING = `
   assortment bag basket bottle bowl box bundle can canister carton case container crate cup dish
   glass jar jug multipack net pack package packet pan pitcher plate platter pot pouch punnet sachet
   sack saucepan selection shaker sleeve tray tub tube tupperware variety foil plastic
-  bagged bottled boxed covered packaged packed sealed wrapped loose`;
+  bagged bottled boxed covered packaged packed sealed wrapped loose squeeze squeezy vacuum clamshell
+  tetra dispenser mug vine`;
 
 const AMOUNTS = `
   g gr gram kg kilo lb pound oz ounce fl ml cl l ltr liter litre pt pint qt quart gal gallon ct
@@ -15,7 +16,8 @@ const AMOUNTS = `
 const PARTS = `
   ball bar baton block bulb bunch chop chunk clove crown crumbled cube cut cutlet ear fillet flake
   floret head heart leaf link log piece ring round root slab slice spear sprig stalk stem stick
-  strip tail tip wedge wheel breast thigh leg loin shank shoulder joint sheet kernel segment`;
+  strip tail tip wedge wheel breast thigh leg loin shank shoulder joint sheet kernel segment
+  cluster part pod cap top end skin bone shell pearl shaving crumble triangle product blend medley`;
 
 const QUALITIES = `
   organic bio fresh ripe unripe overripe old new open opened unopened used large small medium big
@@ -25,7 +27,8 @@ const QUALITIES = `
   refrigerated sliced chopped diced grated shredded peeled washed trimmed halved cubed pitted
   seedless boneless skinless raw uncooked thawed defrosted lean light lite low full reduced fat
   nonfat lowfat skim skimmed semi salted unsalted sweetened unsweetened smoked unsmoked mild mature
-  sharp aged strong firm soft smooth crunchy creamy thick thin spicy virgin flavor flavored`;
+  sharp aged strong firm soft smooth crunchy creamy thick thin spicy virgin flavor flavored diet
+  zero decaf barista spreadable wilted bruised moldy mouldy stale marinated seasoned unwaxed`;
 
 const BRANDS = `
   aldi arla asda barilla coop costco danone dannon dole heinz kelloggs kikkoman kirkland knorr kraft
@@ -49,10 +52,21 @@ export const isNonFoodWord = createWordTest(`
   motor ointment perfume pet puppy scented scrub shampoo shaving shea shower soap sunscreen
   toothpaste toy wipes`);
 
+/** Normalised names of household goods that end in a food word. */
+export const NON_FOOD_ENDING =
+  /\b((hand|sun|eye|night|skin) cream|(toilet|kitchen|paper) roll|(plastic|cling) wrap|(baby|fish|liver) oil|bird seed|ice pack|breast milk|egg cup)$/;
+
 /** An alias that names its food only when no other word qualifies it: "Pop", not "Cake pop". */
-export const isStandaloneAlias = createWordTest("spread pop meal rose port sub sole goat dough");
+export const isStandaloneAlias = createWordTest("pop meal rose port sub sole goat dough");
 
 /** A food word that only describes the cut or state of a food named before it: "Salmon steak". */
 export const isWeakHead = createWordTest("steak mince meat wings ribs drumsticks leftovers fruit");
 
-export const isRawWord = createWordTest("raw uncooked thawed defrosted defrosting previously");
+/** A food whose name is usually followed by its style: "Quiche Lorraine", "Salsa roja". */
+export const isLeadingHead = createWordTest(`
+  chorizo coke fanta gnocchi hummus jamon lasagna lasagne mozzarella pepsi pesto prosciutto quiche
+  ravioli risotto salami salsa skyr tortellini`);
+
+export const isRawWord = createWordTest("raw uncooked");
+
+export const isThawedWord = createWordTest("thawed thawing defrosted defrosting previously");

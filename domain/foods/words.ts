@@ -7,6 +7,15 @@ const APOSTROPHES = /['`‘’]/g;
 /** Whitespace, digits and punctuation. Letters of any script, and emoji, are word characters. */
 const WORD_SEPARATORS = /[\s!-@[-`{-¿×\u2000-\u206f€]+/;
 
+/** Notations whose meaning would be lost by splitting them into words. */
+const REWRITES: [pattern: RegExp, replacement: string][] = [
+  [/[&+]/g, " and "],
+  [/dairy[ -]free|non[ -]dairy/g, "nondairy"],
+  [/meat[ -]free/g, "meatless"],
+  [/non[ -]veg/g, "nonveg"],
+  [/\b[12] ?% milk/g, "low fat milk"],
+];
+
 /** Irregular plurals, regional spellings and abbreviations. */
 const CANONICAL_WORDS = new Map(
   Object.entries({
@@ -16,9 +25,13 @@ const CANONICAL_WORDS = new Map(
     chilly: "chili",
     chily: "chili",
     choc: "chocolate",
+    chkn: "chicken",
+    chx: "chicken",
     filet: "fillet",
     flavour: "flavor",
     flavoured: "flavored",
+    frzn: "frozen",
+    grnd: "ground",
     halves: "half",
     leaves: "leaf",
     loaves: "loaf",
@@ -26,6 +39,7 @@ const CANONICAL_WORDS = new Map(
     soya: "soy",
     tin: "can",
     tinned: "canned",
+    yog: "yogurt",
     yoghourt: "yogurt",
     yoghurt: "yogurt",
   }),
@@ -58,10 +72,10 @@ function normalizeWord(word: string): string {
 
 /** Splits `text` into lower-case, unaccented, singular words. Numbers are dropped. */
 export function toWords(text: string): string[] {
-  return foldText(text)
-    .replace(/[&+]/g, " and ")
-    .replace(/dairy[ -]free|non[ -]dairy/g, "nondairy")
-    .replace(/meat[ -]free/g, "meatless")
+  return REWRITES.reduce(
+    (folded, [pattern, replacement]) => folded.replace(pattern, replacement),
+    foldText(text),
+  )
     .split(WORD_SEPARATORS)
     .filter(Boolean)
     .map(normalizeWord);

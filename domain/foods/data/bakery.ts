@@ -19,11 +19,11 @@ export const BAKERY: FoodGroup[] = [
         { days: { usdaId: 461, room: 3, frozen: 90 } },
       ],
       [
-        "Multigrain bread, seeded bread, granary bread, whole grain bread, seeded loaf",
+        "Multigrain bread, seeded bread, granary bread, wholegrain bread, seeded loaf",
         { allergens: ["gluten", "soy", "sesame"], days: { usdaId: 461, room: 3, frozen: 90 } },
       ],
       [
-        "Sourdough",
+        "Sourdough, pain de campagne",
         { allergens: ["gluten"], days: { usdaId: 574, room: 3, own: { fridge: 5, frozen: 90 } } },
       ],
       ["Rye bread, pumpernickel", { allergens: ["gluten"] }],
@@ -52,7 +52,7 @@ export const BAKERY: FoodGroup[] = [
       days: { usdaId: 195, frozen: 90, own: { room: 4, fridge: 7, opened: 4 } },
     },
     rows: [
-      ["Bread rolls, rolls, buns, dinner rolls, baps", { familyIds: ["bread"] }],
+      ["Bread rolls, rolls, buns, dinner rolls, baps, sandwich thins", { familyIds: ["bread"] }],
       ["Burger buns, hamburger buns, brioche buns", { emoji: "🍔", familyIds: ["bread-rolls"] }],
       ["Hot dog buns, hot dog rolls, finger rolls", { emoji: "🌭", familyIds: ["bread-rolls"] }],
       ["Bagels", { emoji: "🥯", diet: "vegan", allergens: ["gluten", "sesame"] }],
@@ -96,7 +96,7 @@ export const BAKERY: FoodGroup[] = [
         },
       ],
       [
-        "Flatbread, flat bread, roti, chapati, lavash, paratha",
+        "Flatbread, flat bread: roti, chapati; lavash; paratha; arepas",
         {
           emoji: "🥙",
           diet: "vegetarian",
@@ -121,11 +121,11 @@ export const BAKERY: FoodGroup[] = [
         { allergens: ["gluten", "milk", "egg"], days: { room: 2, fridge: 5, frozen: 60 } },
       ],
       [
-        "Pastries, danish, danish pastry, pain au chocolat, pan dulce, strudel, turnovers",
+        "Pastries: danish, danish pastry; pain au chocolat; pan dulce; strudel; turnovers; baklava",
         { days: { room: 2, frozen: 60 } },
       ],
       [
-        "Cinnamon rolls, cinnamon buns, sweet rolls, hot cross buns, teacakes",
+        "Cinnamon rolls, cinnamon buns, sweet rolls; hot cross buns; teacakes",
         { days: { usdaId: 635, frozen: 90, own: { room: 2 } } },
       ],
       ["Muffins", { emoji: "🧁", days: { usdaId: 452, room: 3, frozen: 90 } }],
@@ -152,7 +152,7 @@ export const BAKERY: FoodGroup[] = [
     },
     rows: [
       [
-        "Brownies, flapjacks, blondies",
+        "Brownies; flapjacks; blondies",
         {
           emoji: "🍫",
           allergens: ["gluten", "milk", "egg", "soy", "tree-nut"],
@@ -183,14 +183,14 @@ export const BAKERY: FoodGroup[] = [
         },
       ],
       [
-        "Fruit pie, apple pie, cherry pie, apple crumble, fruit crumble, cobbler, fruit tart, mince pies",
+        "Fruit pie, fruit tart: apple pie; cherry pie; apple crumble, fruit crumble, cobbler; mince pies",
         {
           allergens: ["gluten", "milk", "egg", "tree-nut"],
           days: { usdaId: 207, room: 1, frozen: 240, own: { fridge: 4 } },
         },
       ],
       [
-        "Cream pie, pumpkin pie, pecan pie, custard tart, key lime pie, lemon tart, eclairs",
+        "Cream pie; pumpkin pie; pecan pie; custard tart; key lime pie; lemon tart; eclairs",
         {
           allergens: ["gluten", "milk", "egg", "tree-nut"],
           days: { usdaId: 210, opened: 3, frozen: 30, own: { fridge: 3 } },
@@ -239,6 +239,10 @@ export const BAKERY: FoodGroup[] = [
     },
     rows: [
       ["Cookie dough", { days: { usdaId: 247, frozen: 60, own: { fridge: 5 } } }],
+      [
+        "Pancake batter; dosa batter, idli batter; sourdough starter",
+        { emoji: "🥣", freezing: "tub", days: { fridge: 2, frozen: 30 } },
+      ],
       [
         "Biscuit dough, crescent rolls, canned biscuits, refrigerated biscuits",
         { emoji: "🥐", freezing: "sealed-tin", days: { fridge: 14, opened: 2 } },

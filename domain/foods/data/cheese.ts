@@ -21,10 +21,10 @@ export const CHEESE: FoodGroup[] = [
           days: { usdaId: 3, opened: 21, frozen: 180, own: { fridge: 21 } },
         },
       ],
-      ["Cheddar, red leicester, double gloucester, cathedral city"],
+      ["Cheddar, cathedral city; red leicester; double gloucester; wensleydale; cheshire"],
       ["Swiss cheese, emmental, emmentaler, jarlsberg"],
-      ["Gruyère, comte, raclette, fontina", { diet: "omnivore" }],
-      ["Gouda, edam, havarti"],
+      ["Gruyère; comte; raclette; fontina", { diet: "omnivore" }],
+      ["Gouda; edam; havarti; maasdam"],
       ["Monterey Jack, pepper jack, colby, colby jack, jack cheese, muenster"],
       ["Provolone, scamorza"],
       ["Mozzarella, bocconcini, mozz, oaxaca", { days: { fridge: 7, opened: 3, frozen: 90 } }],
@@ -50,9 +50,12 @@ export const CHEESE: FoodGroup[] = [
       days: { usdaId: 3, fridge: 180, opened: 21, frozen: 180 },
     },
     rows: [
-      ["Parmesan, parmigiano, parmigiano reggiano, grana padano, parm"],
-      ["Pecorino, romano, pecorino romano"],
-      ["Hard cheese, manchego, asiago"],
+      [
+        "Parmesan, parmigiano, parmigiano reggiano, grana padano, parm",
+        { familyIds: ["hard-cheese"] },
+      ],
+      ["Pecorino, romano, pecorino romano", { familyIds: ["hard-cheese"] }],
+      ["Hard cheese: manchego; asiago"],
     ],
   },
   {
@@ -69,7 +72,7 @@ export const CHEESE: FoodGroup[] = [
       ["Feta, salad cheese, greek cheese", { days: { fridge: 30, opened: 5, frozen: 90 } }],
       ["Goat cheese, chevre", { days: { usdaId: 7, fridge: 7, frozen: 180 } }],
       [
-        "Blue cheese, stilton, gorgonzola, roquefort",
+        "Blue cheese: stilton; gorgonzola; roquefort",
         { diet: "omnivore", days: { fridge: 14, opened: 7, frozen: 90 } },
       ],
       ["Queso fresco, cotija, queso blanco", { days: { fridge: 14, opened: 5, frozen: 60 } }],
@@ -87,7 +90,7 @@ export const CHEESE: FoodGroup[] = [
     },
     rows: [
       [
-        "Cream cheese, soft cheese, philadelphia, cheese spread, boursin, laughing cow, dairylea",
+        "Cream cheese, soft cheese, philadelphia, cheese spread, boursin, laughing cow, dairylea, philly",
         { days: { usdaId: 10, fridge: 14, own: { opened: 7 } } },
       ],
       ["Cottage cheese", { days: { usdaId: 9, fridge: 14, opened: 7 } }],
@@ -120,15 +123,26 @@ export const CHEESE: FoodGroup[] = [
       allergens: ["milk"],
       familyIds: ["cheese"],
       freezing: "wrap",
-      packGrams: 400,
     },
     rows: [
-      ["Brie", { days: { usdaId: 7, fridge: 7, frozen: 180 } }],
-      ["Camembert", { days: { usdaId: 7, fridge: 7, frozen: 180 } }],
-      ["Burrata", { freezing: "splits", days: { fridge: 3, opened: 1 } }],
+      ["Brie", { portionGrams: 50, packGrams: 200, days: { usdaId: 7, fridge: 7, frozen: 180 } }],
       [
-        "String cheese, cheese sticks, babybel, cheese strings",
-        { freezing: "rubbery", pieceGrams: 100, days: { fridge: 30 } },
+        "Camembert",
+        { portionGrams: 50, packGrams: 250, days: { usdaId: 7, fridge: 7, frozen: 180 } },
+      ],
+      [
+        "Burrata",
+        { freezing: "splits", portionGrams: 60, packGrams: 120, days: { fridge: 3, opened: 1 } },
+      ],
+      [
+        "String cheese, cheese sticks, cheese strings; babybel",
+        {
+          freezing: "rubbery",
+          portionGrams: 25,
+          pieceGrams: 25,
+          packGrams: 200,
+          days: { fridge: 30 },
+        },
       ],
       ["Cheese curds", { days: { usdaId: 628, fridge: 14, frozen: 120 } }],
     ],

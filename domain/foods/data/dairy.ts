@@ -15,7 +15,9 @@ export const DAIRY: FoodGroup[] = [
     rows: [
       ["Milk, cows milk, dairy milk", { familyIds: [] }],
       ["Whole milk, full fat milk, full cream milk"],
-      ["Low-fat milk, semi-skimmed milk, semi-skimmed, reduced fat milk, lowfat milk"],
+      [
+        "Low-fat milk, semi-skimmed milk, semi-skimmed, reduced fat milk, lowfat milk, half fat milk",
+      ],
       ["Skim milk, skimmed milk, nonfat milk, fat free milk"],
       ["Lactose-free milk, lactaid"],
       ["Goat milk"],
@@ -37,11 +39,11 @@ export const DAIRY: FoodGroup[] = [
     rows: [
       ["Buttermilk", { days: { usdaId: 2, fridge: 7, frozen: 90 } }],
       [
-        "Chocolate milk, flavored milk, strawberry milk, banana milk, milkshake",
+        "Chocolate milk; strawberry milk; banana milk; flavored milk, milkshake",
         { days: { usdaId: 27, frozen: 90, own: { fridge: 7, opened: 5 } } },
       ],
       [
-        "Kefir, yogurt drink, drinking yogurt, lassi, ayran, probiotic drink, yakult, actimel",
+        "Kefir; yogurt drink, drinking yogurt, probiotic drink, yakult, actimel; lassi; ayran",
         { freezing: "splits", days: { usdaId: 25, fridge: 7, own: { opened: 3 } } },
       ],
       [
@@ -107,8 +109,9 @@ export const DAIRY: FoodGroup[] = [
         { days: { usdaId: 15, fridge: 7, frozen: 90, own: { opened: 4 } } },
       ],
       ["Half and half", { days: { usdaId: 13, fridge: 3, frozen: 120 } }],
+      ["Clotted cream", { role: "none", days: { fridge: 7, opened: 3, frozen: 90 } }],
       [
-        "Sour cream, soured cream, crema, smetana, schmand",
+        "Sour cream, soured cream, crema, smetana, schmand, sour creme",
         { familyIds: [], freezing: "splits", days: { fridge: 10, opened: 7 } },
       ],
       ["Crème fraîche", { familyIds: [], freezing: "splits", days: { fridge: 10, opened: 5 } }],
@@ -127,7 +130,7 @@ export const DAIRY: FoodGroup[] = [
     },
     rows: [
       ["Yogurt, plain yogurt, natural yogurt, dahi", { familyIds: [] }],
-      ["Greek yogurt, greek style yogurt, skyr, strained yogurt, fage, chobani"],
+      ["Greek yogurt, greek style yogurt, strained yogurt, fage, chobani; skyr, icelandic yogurt"],
       [
         "Flavored yogurt, fruit yogurt, fromage frais, activia, yoplait, petits filous",
         { role: "sweet-yogurt" },
@@ -149,161 +152,16 @@ export const DAIRY: FoodGroup[] = [
         { days: { usdaId: 1, fridge: 30, frozen: 180, own: { room: 2 } } },
       ],
       [
-        "Margarine, spread, buttery spread, butter spread, marge, flora, country crock",
-        { allergens: ["milk", "soy"], days: { usdaId: 26, fridge: 180, frozen: 360 } },
-      ],
-      [
-        "Ghee, clarified butter",
-        { freezing: "long-life", days: { usdaId: 649, fridge: 365, room: 180 } },
-      ],
-    ],
-  },
-  {
-    defaults: {
-      category: "dairy",
-      role: "egg",
-      emoji: "🥚",
-      diet: "vegetarian",
-      allergens: ["egg"],
-      risk: "raw-egg",
-      freezing: "egg",
-    },
-    rows: [
-      [
-        "Eggs, hen eggs, duck eggs, quail eggs",
-        { days: { usdaId: 21, fridge: 21, own: { room: 7, frozen: 360 } } },
-      ],
-      [
-        "Egg whites, liquid egg, egg substitute, egg beaters",
+        "Margarine, buttery spread, butter spread, olive spread, olive oil spread, sunflower spread, vegetable oil spread, marge, flora, becel, bertolli, country crock",
         {
-          role: "none",
-          ingredientIds: ["eggs"],
-          freezing: "tub",
-          days: { usdaId: 22, fridge: 2, frozen: 360 },
-        },
-      ],
-      [
-        "Egg yolks, yolks",
-        { role: "none", ingredientIds: ["eggs"], days: { usdaId: 22, fridge: 2, frozen: 360 } },
-      ],
-      [
-        "Hard-boiled eggs, cooked eggs, deviled eggs",
-        {
-          role: "none",
-          form: "cooked",
-          risk: undefined,
-          ingredientIds: ["eggs"],
-          freezing: "rubbery",
-          pieceGrams: 50,
-          days: { usdaId: 23, fridge: 7 },
-        },
-      ],
-    ],
-  },
-  {
-    defaults: {
-      category: "dairy",
-      role: "none",
-      emoji: "🍮",
-      diet: "vegetarian",
-      allergens: ["milk", "egg"],
-      freezing: "splits",
-    },
-    rows: [
-      ["Custard, flan, creme caramel, creme brulee", { days: { fridge: 3, opened: 2 } }],
-      [
-        "Pudding, mousse, dessert, trifle, tiramisu, panna cotta",
-        {
-          diet: "omnivore",
-          hasUnknownIngredients: true,
-          days: { usdaId: 28, opened: 2, own: { fridge: 3 } },
-        },
-      ],
-      ["Rice pudding", { ingredientIds: ["rice"], days: { fridge: 3, opened: 1 } }],
-    ],
-  },
-  {
-    defaults: {
-      category: "other",
-      role: "milk",
-      emoji: "🥛",
-      diet: "vegan",
-      familyIds: ["plant-milk"],
-      freezing: "splits",
-    },
-    rows: [
-      [
-        "Plant milk, vegan milk, hemp milk, pea milk, nut milk, alpro",
-        {
-          allergens: ["soy", "tree-nut", "gluten"],
-          familyIds: [],
-          isGeneric: true,
-          days: { usdaId: 427, opened: 7, own: { fridge: 7, room: 90 } },
-        },
-      ],
-      [
-        "Oat milk, oat drink, oatmilk, oatly, oat beverage",
-        {
-          allergens: ["gluten"],
-          ingredientIds: ["oats"],
-          days: { fridge: 7, room: 90, opened: 7 },
-        },
-      ],
-      [
-        "Almond milk, almond drink, almondmilk, almond breeze, almond beverage",
-        {
-          allergens: ["tree-nut"],
-          ingredientIds: ["almonds"],
-          days: { usdaId: 427, opened: 7, own: { fridge: 7, room: 90 } },
-        },
-      ],
-      [
-        "Soy milk, soy drink, soymilk, soy beverage",
-        { allergens: ["soy"], days: { usdaId: 421, opened: 7, own: { fridge: 7, room: 90 } } },
-      ],
-      [
-        "Rice milk, rice drink",
-        { ingredientIds: ["rice"], days: { usdaId: 428, opened: 7, own: { fridge: 7, room: 90 } } },
-      ],
-      [
-        "Cashew milk",
-        {
-          allergens: ["tree-nut"],
-          ingredientIds: ["cashews"],
-          days: { fridge: 7, room: 90, opened: 7 },
-        },
-      ],
-    ],
-  },
-  {
-    defaults: {
-      category: "other",
-      role: "none",
-      emoji: "🥣",
-      diet: "vegan",
-      allergens: ["soy", "tree-nut", "gluten"],
-      freezing: "splits",
-    },
-    rows: [
-      ["Plant yogurt, vegan yogurt", { role: "plain-yogurt", days: { fridge: 7, opened: 4 } }],
-      ["Plant cream, vegan cream", { role: "cream", emoji: "🥛", days: { fridge: 7, opened: 4 } }],
-      [
-        "Plant butter, vegan butter, vegan margarine",
-        {
-          role: "butter",
-          emoji: "🧈",
-          allergens: ["soy", "tree-nut"],
-          freezing: "butter",
+          allergens: ["milk", "soy"],
+          familyIds: ["spread"],
           days: { usdaId: 26, fridge: 180, frozen: 360 },
         },
       ],
       [
-        "Vegan cheese",
-        {
-          role: "melting-cheese",
-          emoji: "🧀",
-          days: { usdaId: 545, opened: 3, own: { fridge: 30 } },
-        },
+        "Ghee, clarified butter",
+        { freezing: "long-life", days: { usdaId: 649, fridge: 365, room: 180 } },
       ],
     ],
   },

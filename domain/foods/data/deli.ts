@@ -65,7 +65,7 @@ export const DELI: FoodGroup[] = [
     },
     rows: [
       [
-        "Deli meat, cold cuts, lunch meat, lunchmeat, luncheon meat, sliced meat, charcuterie, cured meat, sandwich meat",
+        "Deli meat, cold cuts, lunch meat, lunchmeat, luncheon meat, sliced meat, charcuterie, cured meat, sandwich meat, head cheese, sliced cooked meat, cooked sliced meat",
         {
           familyIds: [],
           ingredientIds: ["pork", "beef", "chicken", "turkey"],
@@ -126,7 +126,7 @@ export const DELI: FoodGroup[] = [
         },
       ],
       [
-        "Pastrami, corned beef, salt beef, deli beef, bresaola",
+        "Pastrami; corned beef, salt beef; deli beef, deli roast beef; bresaola",
         {
           allergens: ["mustard"],
           ingredientIds: ["beef"],
@@ -197,6 +197,20 @@ export const DELI: FoodGroup[] = [
           ingredientIds: ["beef", "pork"],
           freezing: "long-life",
           days: { usdaId: 109, room: 360, opened: 60 },
+        },
+      ],
+      [
+        "Bacon bits",
+        {
+          emoji: "🥓",
+          form: "dried",
+          allergens: ["soy"],
+          ingredientIds: ["pork"],
+          freezing: "long-life",
+          portionGrams: 10,
+          packGrams: 80,
+          isSingleUse: false,
+          days: { usdaId: 371, room: 365, own: { opened: 42 } },
         },
       ],
       [

@@ -8,6 +8,7 @@ export const DRINKS: FoodGroup[] = [
       emoji: "🧃",
       familyIds: ["juice"],
       freezing: "juice",
+      usualLocation: "fridge",
       days: { usdaId: 404, room: 21, opened: 7, own: { fridge: 10, frozen: 240 } },
     },
     rows: [
@@ -28,7 +29,7 @@ export const DRINKS: FoodGroup[] = [
       ["Grape juice", { ingredientIds: ["grapes"] }],
       ["Pineapple juice", { ingredientIds: ["pineapple"] }],
       [
-        "Tomato juice, vegetable juice, carrot juice",
+        "Tomato juice; vegetable juice; carrot juice",
         { role: "none", emoji: "🍅", allergens: ["celery"], ingredientIds: ["tomatoes"] },
       ],
       [
@@ -60,6 +61,8 @@ export const DRINKS: FoodGroup[] = [
       emoji: "🥤",
       familyIds: ["drinks"],
       freezing: "drink",
+      portionGrams: 250,
+      packGrams: 750,
     },
     rows: [
       [
@@ -73,8 +76,14 @@ export const DRINKS: FoodGroup[] = [
         },
       ],
       ["Water, mineral water, spring water, evian", { emoji: "💧", days: { room: 365 } }],
-      ["Lemonade, limeade", { emoji: "🍋", days: { fridge: 14, room: 90, opened: 5 } }],
-      ["Iced tea, ice tea, sweet tea", { days: { fridge: 7, room: 90, opened: 3 } }],
+      [
+        "Lemonade, limeade",
+        { emoji: "🍋", usualLocation: "fridge", days: { fridge: 14, room: 90, opened: 5 } },
+      ],
+      [
+        "Iced tea, ice tea, sweet tea",
+        { usualLocation: "fridge", days: { fridge: 7, room: 90, opened: 3 } },
+      ],
       [
         "Iced coffee, cold brew, latte, cold brew coffee, cappuccino",
         { emoji: "☕", diet: "vegetarian", allergens: ["milk"], days: { fridge: 7, opened: 2 } },
@@ -101,21 +110,24 @@ export const DRINKS: FoodGroup[] = [
       emoji: "🥤",
       familyIds: ["drinks"],
       freezing: "fizzy",
+      usualLocation: "fridge",
+      portionGrams: 330,
+      packGrams: 330,
       days: { usdaId: 407, opened: 2, own: { room: 180 } },
     },
     rows: [
       [
-        "Soda, soft drink, fizzy drink, pop, sprite, fanta, ginger ale, ginger beer, root beer, dr pepper, mountain dew",
+        "Soda, soft drink, fizzy drink, pop: sprite; fanta; ginger ale; ginger beer; root beer; dr pepper; mountain dew",
       ],
       ["Cola, coke, coca cola, pepsi", { familyIds: ["soda"] }],
       [
-        "Sparkling water, seltzer, soda water, club soda, tonic, tonic water, la croix, perrier, san pellegrino",
+        "Sparkling water, seltzer, soda water, club soda, sparkling mineral water, la croix, perrier, san pellegrino; tonic, tonic water",
         { emoji: "💧" },
       ],
       ["Energy drink, red bull, monster energy"],
       ["Kombucha", { days: { fridge: 30, opened: 3 } }],
       [
-        "Beer, lager, ale, IPA, stout, pilsner, guinness, heineken, corona, budweiser",
+        "Beer, lager, ale, IPA, stout, pilsner, guinness, heineken, corona, budweiser, radler, shandy",
         { emoji: "🍺", allergens: ["gluten"], days: { room: 120, opened: 1 } },
       ],
       ["Hard cider, cider, hard seltzer", { emoji: "🍺", days: { room: 180, opened: 1 } }],
@@ -132,22 +144,29 @@ export const DRINKS: FoodGroup[] = [
       emoji: "🍷",
       familyIds: ["wine"],
       freezing: "drink",
+      portionGrams: 150,
+      packGrams: 750,
     },
     rows: [
       [
-        "Wine, rose, sherry, port, vermouth, sake",
+        "Wine: rose; sherry; port; vermouth; sake",
         { familyIds: ["drinks"], days: { usdaId: 463, room: 365, own: { opened: 3 } } },
       ],
       [
         "Red wine, merlot, cabernet, cabernet sauvignon, pinot noir, malbec, rioja, shiraz",
-        { days: { usdaId: 462, room: 1095, own: { opened: 3 } } },
+        { freezing: "cubes", days: { usdaId: 462, room: 1095, own: { opened: 3, frozen: 90 } } },
       ],
       [
         "White wine, chardonnay, sauvignon blanc, pinot grigio, riesling",
-        { emoji: "🥂", days: { usdaId: 463, room: 365, own: { opened: 3 } } },
+        {
+          emoji: "🥂",
+          freezing: "cubes",
+          usualLocation: "fridge",
+          days: { usdaId: 463, room: 365, own: { opened: 3, frozen: 90 } },
+        },
       ],
       [
-        "Spirits, liquor, vodka, gin, rum, whiskey, whisky, tequila, brandy, bourbon, soju",
+        "Spirits, liquor: vodka; gin; rum; whiskey, whisky, bourbon; tequila; brandy; soju",
         { emoji: "🥃", familyIds: ["drinks"], days: { room: 1825 } },
       ],
       [

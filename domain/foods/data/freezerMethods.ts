@@ -99,8 +99,14 @@ export const FREEZER_METHODS: Record<FreezerMethod, FreezerSteps> = {
     thawedDays: 3,
   },
   cubes: {
-    prepare: "Spoon into an ice cube tray, freeze until solid, then tip the cubes into a bag.",
+    prepare: "Fill an ice cube tray with it, freeze until solid, then tip the cubes into a bag.",
     thaw: "Melt the cubes straight into a hot dish.",
+    thawedDays: 2,
+  },
+  decant: {
+    prepare:
+      "Never freeze it in the tin or jar. Spoon it into small tubs, leaving 2 cm free for it to expand.",
+    thaw: "Thaw overnight in the fridge, or warm it gently from frozen, and stir well.",
     thawedDays: 2,
   },
   dough: {

@@ -2,7 +2,8 @@ import type { Food, FreezerRefusal } from "../types";
 
 /** Reasons not to freeze a food, as the user reads them. */
 export const FREEZER_REFUSALS: Record<FreezerRefusal, string> = {
-  "already-frozen": "This is already frozen. If it has thawed, use it rather than freeze it again.",
+  "already-frozen":
+    "This has already been frozen. Once it has thawed, cook it before freezing it again.",
   delicate: "Freezing ruins the texture of this one. It's best eaten fresh.",
   dressed: "Salads and sandwiches thaw soggy, and their dressing splits.",
   drink: "This gains nothing from freezing, and a full bottle can crack.",

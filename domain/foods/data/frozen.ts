@@ -113,7 +113,7 @@ export const FROZEN: FoodGroup[] = [
     },
     rows: [
       [
-        "Frozen fries, oven chips, frozen chips, hash browns, tater tots, frozen potatoes, onion rings",
+        "Frozen fries, oven chips, frozen chips, frozen potatoes; hash browns; tater tots; onion rings",
         {
           emoji: "🍟",
           allergens: ["gluten"],
@@ -143,7 +143,7 @@ export const FROZEN: FoodGroup[] = [
         },
       ],
       [
-        "Sorbet, sherbet, popsicles, ice pops, ice lollies",
+        "Sorbet, sherbet; popsicles, ice pops, ice lollies",
         { emoji: "🍧", allergens: ["milk", "egg"], days: { usdaId: 324, frozen: 270 } },
       ],
       ["Ice, ice cubes", { diet: "vegan", days: { frozen: 180 } }],

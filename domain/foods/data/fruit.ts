@@ -15,7 +15,7 @@ export const FRUIT: FoodGroup[] = [
         { familyIds: [], isGeneric: true, days: { fridge: 5, room: 3, frozen: 60 } },
       ],
       [
-        "Apples, granny smith, pink lady, gala, honeycrisp, braeburn, golden delicious, bramley",
+        "Apples: granny smith, green apples, bramley, cooking apples; red apples, pink lady, gala, honeycrisp, braeburn; golden delicious",
         { days: { usdaId: 248, fridge: 28, room: 21, frozen: 240 } },
       ],
       ["Pears", { emoji: "🍐", days: { usdaId: 266, fridge: 3, frozen: 60, own: { room: 3 } } }],
@@ -39,7 +39,10 @@ export const FRUIT: FoodGroup[] = [
           days: { usdaId: 481, fridge: 2, frozen: 240, own: { room: 1 } },
         },
       ],
-      ["Strawberries", { days: { usdaId: 481, fridge: 2, frozen: 240, own: { room: 1 } } }],
+      [
+        "Strawberries, strawbs",
+        { days: { usdaId: 481, fridge: 2, frozen: 240, own: { room: 1 } } },
+      ],
       [
         "Raspberries",
         { packGrams: 160, days: { usdaId: 482, fridge: 2, frozen: 240, own: { room: 1 } } },
@@ -74,7 +77,15 @@ export const FRUIT: FoodGroup[] = [
       familyIds: ["fruit"],
       freezing: "banana",
     },
-    rows: [["Bananas", { days: { usdaId: 251, fridge: 3, frozen: 60, own: { room: 4 } } }]],
+    rows: [
+      [
+        "Bananas",
+        {
+          usualLocation: "counter",
+          days: { usdaId: 251, fridge: 3, frozen: 60, own: { room: 4 } },
+        },
+      ],
+    ],
   },
   {
     defaults: {
@@ -181,7 +192,10 @@ export const FRUIT: FoodGroup[] = [
         "Watermelon, water melon",
         { emoji: "🍉", pieceGrams: 2400, days: { usdaId: 495, fridge: 3, room: 1, frozen: 360 } },
       ],
-      ["Cantaloupe, rockmelon", { days: { usdaId: 496, fridge: 5, room: 2, frozen: 360 } }],
+      [
+        "Cantaloupe, rockmelon, cantelope",
+        { days: { usdaId: 496, fridge: 5, room: 2, frozen: 360 } },
+      ],
       ["Honeydew", { days: { usdaId: 497, fridge: 3, room: 2, frozen: 360 } }],
     ],
   },
@@ -194,36 +208,6 @@ export const FRUIT: FoodGroup[] = [
       freezing: "berry",
     },
     rows: [["Grapes", { days: { usdaId: 261, fridge: 7, room: 1, frozen: 30 } }]],
-  },
-  {
-    defaults: {
-      category: "produce",
-      role: "sweet-citrus",
-      emoji: "🍊",
-      familyIds: ["citrus-fruit"],
-      freezing: "citrus",
-      days: { usdaId: 256, fridge: 10, room: 10, own: { opened: 3, frozen: 90 } },
-    },
-    rows: [
-      ["Citrus fruit, citrus", { familyIds: ["fruit"], isGeneric: true }],
-      ["Oranges, navel orange, blood orange"],
-      [
-        "Mandarins, clementines, satsumas, tangerines, easy peelers, cuties",
-        { familyIds: ["oranges"], pieceGrams: 75 },
-      ],
-      ["Grapefruit, pomelo", { pieceGrams: 300 }],
-    ],
-  },
-  {
-    defaults: {
-      category: "produce",
-      role: "sour-citrus",
-      emoji: "🍋",
-      familyIds: ["citrus-fruit"],
-      freezing: "citrus",
-      days: { usdaId: 256, fridge: 10, room: 10, own: { opened: 3, frozen: 90 } },
-    },
-    rows: [["Lemons"], ["Limes"]],
   },
   {
     defaults: {
@@ -242,6 +226,17 @@ export const FRUIT: FoodGroup[] = [
           days: { usdaId: 269, room: 2, frozen: 300, own: { fridge: 14, opened: 3 } },
         },
       ],
+      [
+        "Ginger shots, wellness shots",
+        {
+          category: "other",
+          emoji: "🧃",
+          familyIds: ["juice"],
+          ingredientIds: ["ginger"],
+          freezing: "cubes",
+          days: { fridge: 7, opened: 2, frozen: 90 },
+        },
+      ],
       ["Rhubarb", { emoji: "🌱", days: { usdaId: 300, fridge: 3, own: { frozen: 240 } } }],
       [
         "Fruit salad, cut fruit, fruit platter",
@@ -255,7 +250,7 @@ export const FRUIT: FoodGroup[] = [
         },
       ],
       [
-        "Kumquats",
+        "Kumquats; yuzu",
         {
           emoji: "🍊",
           familyIds: ["citrus-fruit"],
@@ -263,7 +258,10 @@ export const FRUIT: FoodGroup[] = [
           days: { usdaId: 414, fridge: 21, own: { room: 3, frozen: 90 } },
         },
       ],
-      ["Quince", { emoji: "🍐", days: { fridge: 21, room: 7, frozen: 180 } }],
+      [
+        "Quince; prickly pear; cherimoya, custard apple; jackfruit; durian",
+        { emoji: "🍐", days: { fridge: 4, room: 2, frozen: 180 } },
+      ],
     ],
   },
 ];

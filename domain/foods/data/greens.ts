@@ -73,7 +73,7 @@ export const GREENS: FoodGroup[] = [
       ],
       ["Arugula, rocket, rucola", { days: { usdaId: 678, fridge: 3 } }],
       ["Watercress", { days: { usdaId: 415, fridge: 3, opened: 2 } }],
-      ["Radicchio, chicory, endive, escarole, frisee", { days: { fridge: 7 } }],
+      ["Radicchio; chicory, endive; escarole; frisee", { days: { fridge: 7 } }],
       [
         "Microgreens, cress, pea shoots, alfalfa, alfalfa sprouts, micro greens",
         { emoji: "🌱", days: { usdaId: 415, fridge: 3, opened: 2 } },
@@ -98,7 +98,7 @@ export const GREENS: FoodGroup[] = [
       ["Parsley", { days: { usdaId: 611, frozen: 90, own: { fridge: 5, room: 2 } } }],
       ["Mint, spearmint", { days: { fridge: 7, room: 2, frozen: 90 } }],
       ["Dill, dill weed", { days: { usdaId: 288, fridge: 7, frozen: 30 } }],
-      ["Chives, garlic chives", { days: { fridge: 7, room: 2, frozen: 90 } }],
+      ["Chives, garlic chives; wild garlic, ramps", { days: { fridge: 7, room: 2, frozen: 90 } }],
       ["Tarragon, chervil", { days: { usdaId: 288, fridge: 7, frozen: 30 } }],
     ],
   },

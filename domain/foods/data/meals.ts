@@ -86,7 +86,7 @@ export const MEALS: FoodGroup[] = [
         { role: "tinned-pulse", diet: "vegan", ingredientIds: ["beans"] },
       ],
       [
-        "Vegetable soup, tomato soup, lentil soup, mushroom soup, squash soup, pumpkin soup, gazpacho",
+        "Vegetable soup: tomato soup; lentil soup; mushroom soup; squash soup, pumpkin soup; gazpacho",
         {
           emoji: "🍲",
           familyIds: ["soup"],
@@ -96,7 +96,7 @@ export const MEALS: FoodGroup[] = [
         },
       ],
       [
-        "Dal, dhal, daal, vegetable curry, chana masala, lentil curry, chickpea curry",
+        "Dal, dhal, daal, lentil curry; vegetable curry; chana masala, chickpea curry; paneer tikka, saag paneer, palak paneer",
         { emoji: "🍛", familyIds: ["curry"], hasUnknownIngredients: true },
       ],
       [
@@ -125,16 +125,16 @@ export const MEALS: FoodGroup[] = [
     },
     rows: [
       [
-        "Leftovers, cooked food, leftover food, prepared food, meal, meal prep, dinner, lunch, cooked dish",
+        "Leftovers, cooked food, leftover food, prepared food, meal, meal prep, dinner, lunch, cooked dish, plate of food, container of food, bowl of food",
         { emoji: "🥡", familyIds: [], isGeneric: true },
       ],
       ["Takeout, takeaway, take out, chinese food", { emoji: "🥡" }],
       [
-        "Ready meal, microwave meal, TV dinner, entree",
+        "Ready meal, microwave meal, TV dinner, entree, meal kit, lunchables",
         { emoji: "🍱", days: { usdaId: 185, fridge: 3, frozen: 60 } },
       ],
       [
-        "Soup, chowder, bisque, minestrone, borscht, pho, pozole, laksa",
+        "Soup: chowder; bisque; minestrone; borscht; pho; pozole; laksa",
         { emoji: "🍲", freezing: "liquid", days: { usdaId: 193, fridge: 3, frozen: 60 } },
       ],
       [
@@ -150,7 +150,7 @@ export const MEALS: FoodGroup[] = [
         { emoji: "🍲", freezing: "liquid", days: { usdaId: 193, fridge: 3, frozen: 60 } },
       ],
       [
-        "Casserole, bake, gratin, moussaka, shepherds pie, cottage pie, cauliflower cheese, chicken parmesan, eggplant parmesan",
+        "Casserole, bake: gratin; moussaka; shepherds pie, cottage pie; cauliflower cheese; chicken parmesan; eggplant parmesan",
       ],
       [
         "Pasta dish, pasta bake, spaghetti bolognese, spag bol, carbonara, spaghetti and meatballs",
@@ -164,7 +164,7 @@ export const MEALS: FoodGroup[] = [
       ["Noodle dish, chow mein, lo mein, pad thai, yakisoba, japchae", { emoji: "🍜" }],
       ["Stir-fry, stirfry, orange chicken, sweet and sour chicken, kung pao chicken"],
       [
-        "Rice dish, fried rice, risotto, biryani, paella, pilaf, pilau, jambalaya, congee, jollof",
+        "Rice dish: fried rice; risotto; biryani; paella; pilaf, pilau; jambalaya; congee; jollof; rice balls, arancini",
         {
           emoji: "🍛",
           risk: "cooked-rice",
@@ -183,7 +183,7 @@ export const MEALS: FoodGroup[] = [
         },
       ],
       [
-        "Quiche, frittata, omelette, omelet, scrambled eggs, spanish tortilla, tart",
+        "Quiche, tart; frittata, omelette, omelet, spanish tortilla; scrambled eggs; fried eggs; egg bites",
         {
           emoji: "🥧",
           allergens: ["egg", "milk", "gluten"],
@@ -192,18 +192,21 @@ export const MEALS: FoodGroup[] = [
         },
       ],
       [
-        "Pie, pot pie, pasty, sausage rolls, empanadas, samosas, scotch eggs",
+        "Pie, pot pie; pasty; sausage rolls; empanadas; samosas; scotch eggs; corn dogs",
         { emoji: "🥧", allergens: ["gluten"], freezing: "baked-meal" },
       ],
       [
-        "Dumplings, gyoza, potstickers, pierogi, wontons, dim sum, bao, spring rolls, egg rolls, pork buns",
+        "Dumplings, gyoza, potstickers, pierogi, wontons, dim sum; bao, pork buns; spring rolls, egg rolls",
         { emoji: "🥟", allergens: ["gluten"], freezing: "baked-meal" },
       ],
       [
-        "Burritos, enchiladas, tacos, quesadillas, fajitas, tamales",
+        "Burritos; enchiladas; tacos; quesadillas; fajitas; tamales",
         { emoji: "🌯", freezing: "baked-meal" },
       ],
-      ["Meatloaf, meat loaf, stuffed peppers, cabbage rolls", { emoji: "🍖" }],
+      [
+        "Meatloaf, meat loaf; stuffed peppers; cabbage rolls; stuffed vine leaves, stuffed grape leaves, dolmades",
+        { emoji: "🍖" },
+      ],
       [
         "Fried chicken, buffalo wings",
         {
@@ -226,79 +229,6 @@ export const MEALS: FoodGroup[] = [
           diet: "vegetarian",
           allergens: ["gluten", "milk"],
           days: { usdaId: 174, fridge: 3, frozen: 30 },
-        },
-      ],
-    ],
-  },
-  {
-    defaults: {
-      category: "cooked",
-      role: "none",
-      emoji: "🥗",
-      form: "cooked",
-      diet: "omnivore",
-      risk: "leftovers",
-      freezing: "dressed",
-      hasUnknownIngredients: true,
-    },
-    rows: [
-      [
-        "Sandwich, sub, panini, toastie, cheeseburger, chicken wrap, BLT",
-        { emoji: "🥪", allergens: ["gluten"], days: { fridge: 2 } },
-      ],
-      [
-        "Sushi, sashimi, maki, sushi rolls, poke, onigiri, california rolls",
-        {
-          emoji: "🍣",
-          allergens: ["fish"],
-          risk: "cooked-rice",
-          freezing: "delicate",
-          days: { fridge: 1 },
-        },
-      ],
-      [
-        "Prepared salad, caesar salad, greek salad, bean salad, tabbouleh, couscous salad, quinoa salad, cooked salad",
-        { days: { fridge: 2 } },
-      ],
-      [
-        "Pasta salad, macaroni salad, noodle salad",
-        { allergens: ["gluten", "egg"], days: { usdaId: 420, fridge: 3 } },
-      ],
-      [
-        "Chicken salad, ham salad, coronation chicken",
-        { allergens: ["egg"], days: { usdaId: 418, fridge: 3 } },
-      ],
-      [
-        "Tuna salad, tuna mayo, seafood salad, prawn cocktail, shrimp cocktail",
-        { diet: "pescatarian", allergens: ["fish", "egg"], days: { usdaId: 417, fridge: 3 } },
-      ],
-    ],
-  },
-  {
-    defaults: {
-      category: "cooked",
-      role: "none",
-      emoji: "🥗",
-      form: "cooked",
-      diet: "vegetarian",
-      allergens: ["egg", "milk", "mustard", "celery"],
-      risk: "leftovers",
-      freezing: "dressed",
-    },
-    rows: [
-      [
-        "Potato salad",
-        { ingredientIds: ["potatoes", "mayonnaise", "onions"], days: { usdaId: 191, fridge: 3 } },
-      ],
-      [
-        "Egg salad, egg mayo, egg mayonnaise",
-        { ingredientIds: ["eggs", "mayonnaise"], days: { usdaId: 190, fridge: 3 } },
-      ],
-      [
-        "Coleslaw, slaw, cole slaw",
-        {
-          ingredientIds: ["cabbage", "carrots", "mayonnaise", "onions"],
-          days: { usdaId: 603, fridge: 3 },
         },
       ],
     ],

@@ -15,86 +15,6 @@ export const MEAT: FoodGroup[] = [
   {
     defaults: {
       category: "meat",
-      role: "boneless-poultry",
-      emoji: "🍗",
-      diet: "omnivore",
-      risk: "raw-poultry",
-      familyIds: ["chicken"],
-      freezing: "raw-meat",
-    },
-    rows: [
-      [
-        "Chicken, poultry",
-        { familyIds: ["raw-meat"], days: { usdaId: 117, fridge: 1, frozen: 270 } },
-      ],
-      [
-        "Chicken breasts, chicken fillets, chicken cutlets, chicken tenderloins, chicken tenders",
-        { days: { usdaId: 117, fridge: 1, frozen: 270 } },
-      ],
-      [
-        "Boneless chicken thighs, chicken thigh fillets, boneless skinless chicken thighs",
-        {
-          familyIds: ["chicken-thighs"],
-          pieceGrams: 90,
-          days: { usdaId: 118, fridge: 1, frozen: 270 },
-        },
-      ],
-      [
-        "Turkey, turkey breast, turkey cutlets",
-        { emoji: "🦃", familyIds: ["raw-meat"], days: { usdaId: 120, fridge: 1, frozen: 270 } },
-      ],
-    ],
-  },
-  {
-    defaults: {
-      category: "meat",
-      role: "bone-in-poultry",
-      emoji: "🍗",
-      diet: "omnivore",
-      risk: "raw-poultry",
-      familyIds: ["chicken"],
-      freezing: "raw-meat",
-      days: { usdaId: 118, fridge: 1, frozen: 270 },
-    },
-    rows: [
-      ["Chicken thighs"],
-      ["Chicken drumsticks, drumsticks, chicken legs, chicken leg quarters, chicken drums"],
-      ["Chicken wings, wings", { pieceGrams: 60 }],
-    ],
-  },
-  {
-    defaults: {
-      category: "meat",
-      role: "none",
-      emoji: "🍗",
-      diet: "omnivore",
-      risk: "raw-poultry",
-      familyIds: ["raw-meat"],
-      freezing: "raw-meat",
-    },
-    rows: [
-      [
-        "Whole chicken, roasting chicken, cornish hen, poussin",
-        {
-          role: "roasting-joint",
-          familyIds: ["chicken"],
-          days: { usdaId: 113, fridge: 1, frozen: 360 },
-        },
-      ],
-      [
-        "Whole turkey, turkey crown, turkey legs",
-        { emoji: "🦃", familyIds: ["turkey"], days: { usdaId: 114, fridge: 1, frozen: 360 } },
-      ],
-      [
-        "Duck, duck breast, duck legs, duckling, goose",
-        { emoji: "🦆", days: { usdaId: 123, fridge: 1, frozen: 180 } },
-      ],
-      ["Game birds, pheasant, quail, partridge", { days: { usdaId: 126, fridge: 1, frozen: 180 } }],
-    ],
-  },
-  {
-    defaults: {
-      category: "meat",
       role: "mince",
       emoji: "🥩",
       diet: "omnivore",
@@ -170,7 +90,7 @@ export const MEAT: FoodGroup[] = [
       days: { usdaId: 40, fridge: 3, frozen: 120 },
     },
     rows: [
-      ["Beef", { familyIds: ["raw-meat"] }],
+      ["Beef, beef stir fry strips", { familyIds: ["raw-meat"] }],
       [
         "Steak, beef steak, sirloin, ribeye, rib eye, filet mignon, t bone, new york strip, beef tenderloin",
         { familyIds: ["beef"] },
@@ -183,7 +103,7 @@ export const MEAT: FoodGroup[] = [
           days: { usdaId: 58, fridge: 3, frozen: 120 },
         },
       ],
-      ["Venison, bison", { familyIds: ["raw-meat"], days: { usdaId: 76, fridge: 3, frozen: 120 } }],
+      ["Venison; bison", { familyIds: ["raw-meat"], days: { usdaId: 76, fridge: 3, frozen: 120 } }],
     ],
   },
   {
@@ -286,7 +206,7 @@ export const MEAT: FoodGroup[] = [
       ],
       ["Rabbit", { risk: "raw-mince", days: { usdaId: 595, fridge: 2, frozen: 270 } }],
       [
-        "Liver, offal, kidneys, tripe, tongue",
+        "Liver, offal; kidneys; tripe; tongue; sweetbreads",
         { risk: "raw-mince", days: { usdaId: 77, fridge: 1, frozen: 90 } },
       ],
       [
@@ -332,6 +252,10 @@ export const MEAT: FoodGroup[] = [
           familyIds: ["sausages"],
           days: { usdaId: 638, fridge: 2, frozen: 60 },
         },
+      ],
+      [
+        "Fresh chorizo, raw chorizo, cooking chorizo, mexican chorizo",
+        { familyIds: ["sausages"], days: { usdaId: 630, fridge: 1, frozen: 30 } },
       ],
       [
         "Chicken sausages, turkey sausages",

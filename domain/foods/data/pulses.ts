@@ -11,13 +11,13 @@ export const PULSES: FoodGroup[] = [
     },
     rows: [
       [
-        "Tofu, bean curd, beancurd",
+        "Tofu, bean curd, beancurd, tofu puffs",
         { freezing: "tofu", days: { usdaId: 168, fridge: 7, frozen: 150, own: { opened: 3 } } },
       ],
-      ["Tempeh", { days: { usdaId: 328, fridge: 3, frozen: 180 } }],
+      ["Tempeh; natto", { days: { usdaId: 328, fridge: 3, frozen: 180 } }],
       ["Seitan", { allergens: ["gluten", "soy"], days: { fridge: 5, opened: 3, frozen: 90 } }],
       [
-        "Meat substitute, vegan meat, meat alternative, soy crumbles, beyond meat, beyond burger, impossible burger",
+        "Meat substitute, vegan meat, meat alternative, soy crumbles, beyond meat, beyond burger, impossible burger, soy mince, soy chunks, soy protein, TVP",
         {
           emoji: "🌱",
           allergens: ["soy", "gluten"],
@@ -25,7 +25,7 @@ export const PULSES: FoodGroup[] = [
         },
       ],
       [
-        "Quorn, vegetarian meat, veggie burgers, bean burgers, veggie sausages",
+        "Quorn, vegetarian meat, veggie burgers, bean burgers, veggie sausages, veggie mince, veggie bacon, veggie nuggets, veggie meatballs, veggie patties",
         {
           emoji: "🌱",
           diet: "vegetarian",
@@ -53,25 +53,25 @@ export const PULSES: FoodGroup[] = [
       emoji: "🥫",
       form: "tinned",
       familyIds: ["beans"],
-      freezing: "sealed-tin",
-      days: { usdaId: 372, room: 730, opened: 3 },
+      freezing: "decant",
+      days: { usdaId: 372, room: 730, opened: 3, own: { frozen: 90 } },
     },
     rows: [
       ["Beans, canned beans, mixed beans", { familyIds: [], isGeneric: true }],
       ["Black beans"],
       ["Kidney beans, red beans"],
-      ["White beans, cannellini, butter beans, navy beans, haricot beans, great northern beans"],
+      ["White beans: cannellini; butter beans; navy beans, haricot beans; great northern beans"],
       ["Pinto beans, borlotti, black-eyed peas"],
       ["Chickpeas, garbanzo beans, garbanzos, chick peas"],
       ["Canned lentils, tinned lentils", { familyIds: [], ingredientIds: ["lentils"] }],
       ["Baked beans, beanz", { role: "none", ingredientIds: ["tomatoes"] }],
       [
-        "Refried beans, pork and beans",
+        "Refried beans, pork and beans, refried black beans, refried pinto beans",
         {
           role: "none",
           diet: "omnivore",
           ingredientIds: ["pork"],
-          days: { usdaId: 499, room: 1095, opened: 2 },
+          days: { usdaId: 499, room: 1095, opened: 2, own: { frozen: 90 } },
         },
       ],
     ],
@@ -121,8 +121,11 @@ export const PULSES: FoodGroup[] = [
       ["Cashews"],
       ["Pecans"],
       ["Pistachios"],
-      ["Hazelnuts, macadamias, brazil nuts", { emoji: "🌰" }],
-      ["Chestnuts", { role: "none", emoji: "🌰", days: { room: 7, fridge: 21 } }],
+      ["Hazelnuts; macadamias; brazil nuts", { emoji: "🌰" }],
+      [
+        "Chestnuts",
+        { role: "none", emoji: "🌰", freezing: "bag", days: { room: 7, fridge: 21, frozen: 180 } },
+      ],
       ["Peanuts, monkey nuts, groundnuts", { allergens: ["peanut"] }],
       ["Pine nuts", { days: { usdaId: 653, fridge: 90, room: 14, frozen: 270 } }],
     ],

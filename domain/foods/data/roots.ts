@@ -11,9 +11,12 @@ export const ROOTS: FoodGroup[] = [
       days: { usdaId: 294, fridge: 60, room: 30, frozen: 300, own: { opened: 7 } },
     },
     rows: [
-      ["Onions, yellow onion, white onion, brown onion, sweet onion"],
-      ["Red onions, purple onion", { familyIds: ["onions"] }],
-      ["Shallots, banana shallot, eschalot", { familyIds: ["onions"], pieceGrams: 40 }],
+      ["Onions, yellow onion, white onion, brown onion, sweet onion", { usualLocation: "pantry" }],
+      ["Red onions, purple onion", { familyIds: ["onions"], usualLocation: "pantry" }],
+      [
+        "Shallots, banana shallot, eschalot",
+        { ingredientIds: ["onions"], usualLocation: "pantry", pieceGrams: 40 },
+      ],
       [
         "Leeks",
         {
@@ -36,7 +39,10 @@ export const ROOTS: FoodGroup[] = [
     rows: [
       [
         "Green onions, spring onions, scallions, salad onions",
-        { days: { usdaId: 295, fridge: 7, frozen: 300, own: { room: 2 } } },
+        {
+          ingredientIds: ["onions"],
+          days: { usdaId: 295, fridge: 7, frozen: 300, own: { room: 2 } },
+        },
       ],
     ],
   },
@@ -52,13 +58,14 @@ export const ROOTS: FoodGroup[] = [
       [
         "Garlic, garlic cloves",
         {
+          usualLocation: "pantry",
           pieceGrams: 40,
           packGrams: 80,
           days: { usdaId: 285, room: 30, frozen: 30, own: { fridge: 30, opened: 7 } },
         },
       ],
       [
-        "Ginger, ginger root, galangal, turmeric root",
+        "Ginger, ginger root; galangal; turmeric root, fresh turmeric",
         { emoji: "🌱", pieceGrams: 60, days: { usdaId: 286, fridge: 14, room: 2, frozen: 180 } },
       ],
       [
@@ -103,7 +110,7 @@ export const ROOTS: FoodGroup[] = [
       ],
       ["Parsnips", { days: { usdaId: 279, fridge: 14, frozen: 300, own: { room: 3 } } }],
       [
-        "Beets, beetroot, beet root",
+        "Beets, beetroot, beet root, cooked beets, cooked beetroot",
         { freezing: "cook-first", days: { usdaId: 274, fridge: 7, room: 1, frozen: 180 } },
       ],
       ["Turnips", { days: { usdaId: 307, fridge: 14, frozen: 240, own: { room: 3 } } }],
@@ -148,6 +155,7 @@ export const ROOTS: FoodGroup[] = [
       emoji: "🥔",
       familyIds: ["vegetables"],
       freezing: "potato",
+      usualLocation: "pantry",
     },
     rows: [
       [
@@ -191,6 +199,7 @@ export const ROOTS: FoodGroup[] = [
       emoji: "🎃",
       familyIds: ["squash"],
       freezing: "squash",
+      usualLocation: "pantry",
       days: { usdaId: 303, fridge: 30, room: 14, frozen: 300, own: { opened: 4 } },
     },
     rows: [

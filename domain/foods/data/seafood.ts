@@ -15,18 +15,18 @@ export const SEAFOOD: FoodGroup[] = [
     },
     rows: [
       [
-        "Fish",
+        "Fish, fish pie mix",
         { familyIds: ["seafood"], isGeneric: true, days: { usdaId: 146, fridge: 1, frozen: 60 } },
       ],
       [
-        "White fish, whitefish, pollock, hake, coley, whiting, basa, monkfish",
+        "White fish, whitefish: pollock; hake; coley; whiting; basa, pangasius; monkfish",
         { familyIds: ["fish"], days: { usdaId: 145, fridge: 1, frozen: 120 } },
       ],
       ["Cod"],
       ["Haddock, smoked haddock, smoked cod"],
       ["Tilapia"],
-      ["Sea bass, seabass, bass, branzino, sea bream, bream, snapper, mahi mahi"],
-      ["Halibut, sole, lemon sole, plaice, flounder"],
+      ["Sea bass, seabass, bass, branzino; sea bream, bream; snapper; mahi mahi"],
+      ["Halibut; sole, lemon sole, dover sole; plaice; flounder"],
       ["Catfish", { days: { usdaId: 146, fridge: 1, frozen: 60 } }],
     ],
   },
@@ -45,7 +45,7 @@ export const SEAFOOD: FoodGroup[] = [
     rows: [
       ["Salmon"],
       ["Trout, arctic char"],
-      ["Mackerel, herring, fresh sardines"],
+      ["Mackerel; herring; fresh sardines"],
       ["Tuna steaks, fresh tuna, raw tuna, ahi, ahi tuna, tuna fillet, tuna loin"],
       ["Swordfish"],
     ],
@@ -81,7 +81,7 @@ export const SEAFOOD: FoodGroup[] = [
       ],
       ["Scallops", { emoji: "🦪", days: { usdaId: 150, fridge: 1, frozen: 180 } }],
       [
-        "Squid, calamari, octopus, cuttlefish",
+        "Squid, calamari; octopus; cuttlefish",
         { emoji: "🦑", days: { usdaId: 152, fridge: 1, frozen: 180 } },
       ],
       [

@@ -7,7 +7,8 @@ export const SEASONINGS: FoodGroup[] = [
       role: "none",
       emoji: "🍶",
       freezing: "long-life",
-      packGrams: 5000,
+      portionGrams: 10,
+      packGrams: 500,
     },
     rows: [
       ["Salt, sea salt, kosher salt", { emoji: "🧂", days: { room: 1825 } }],
@@ -26,7 +27,6 @@ export const SEASONINGS: FoodGroup[] = [
           role: "condiment",
           allergens: ["sesame"],
           ingredientIds: ["sesame-seeds"],
-          packGrams: 500,
           days: { usdaId: 612, room: 730, opened: 180 },
         },
       ],
@@ -104,7 +104,7 @@ export const SEASONINGS: FoodGroup[] = [
         },
       ],
       [
-        "Black pepper, peppercorns, ground pepper, white pepper, pepper grinder, cracked pepper",
+        "Black pepper, peppercorns, ground pepper, white pepper, pepper grinder, cracked pepper, lemon pepper",
         { days: { usdaId: 469, room: 730 } },
       ],
       [
@@ -147,9 +147,9 @@ export const SEASONINGS: FoodGroup[] = [
         "Taco seasoning, fajita seasoning, cajun seasoning",
         { allergens: ["gluten", "celery", "mustard"], days: { usdaId: 471, room: 365 } },
       ],
-      ["Five-spice powder, five spice, allspice, mixed spice"],
+      ["Five-spice powder, five spice; allspice; mixed spice"],
       [
-        "Whole spices, cardamom, star anise, saffron, fennel seeds, caraway, caraway seeds, whole cloves, sumac",
+        "Whole spices: cardamom; star anise; saffron; fennel seeds; caraway, caraway seeds; whole cloves; sumac",
         { days: { room: 730 } },
       ],
       [
@@ -157,7 +157,7 @@ export const SEASONINGS: FoodGroup[] = [
         { allergens: ["mustard"], days: { usdaId: 684, room: 180, frozen: 365 } },
       ],
       [
-        "Za'atar, dukkah, furikake",
+        "Za'atar; dukkah; furikake",
         {
           diet: "pescatarian",
           allergens: ["sesame", "tree-nut", "gluten", "fish"],

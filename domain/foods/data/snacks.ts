@@ -13,15 +13,15 @@ export const SNACKS: FoodGroup[] = [
     },
     rows: [
       [
-        "Cookies, biscuits, shortbread, digestives, oreos, wafers, biscotti, gingerbread, macarons",
+        "Cookies, biscuits, shortbread, digestives, oreos, wafers, biscotti, gingerbread, macarons, ginger nuts, custard creams",
         { days: { usdaId: 199, room: 60, frozen: 240 } },
       ],
       [
-        "Granola bars, cereal bars, protein bars, energy bars, snack bars",
+        "Granola bars, cereal bars, protein bars, energy bars, snack bars, protein balls",
         { emoji: "🍫", days: { usdaId: 658, room: 180 } },
       ],
       [
-        "Chocolate, dark chocolate, milk chocolate, chocolate eggs, easter eggs, chocolate orange",
+        "Chocolate, dark chocolate, milk chocolate, chocolate eggs, easter eggs, chocolate orange, chocolate buttons",
         {
           emoji: "🍫",
           allergens: ["milk", "soy", "tree-nut", "peanut", "gluten"],
@@ -29,7 +29,7 @@ export const SNACKS: FoodGroup[] = [
         },
       ],
       [
-        "Candy, sweets, gummies, gummy bears, jelly beans, fruit snacks, toffee, fudge, licorice, peanut butter cups",
+        "Candy, sweets, gummies, gummy bears, jelly beans, fruit snacks, toffee, fudge, licorice, peanut butter cups, wine gums",
         { emoji: "🍬", diet: "omnivore", days: { usdaId: 380, room: 180 } },
       ],
       [

@@ -8,8 +8,8 @@ export const TINS: FoodGroup[] = [
       emoji: "🥫",
       form: "tinned",
       ingredientIds: ["tomatoes"],
-      freezing: "sealed-tin",
-      days: { usdaId: 373, room: 360, opened: 5 },
+      freezing: "decant",
+      days: { usdaId: 373, room: 360, opened: 5, own: { frozen: 90 } },
     },
     rows: [
       [
@@ -23,12 +23,17 @@ export const TINS: FoodGroup[] = [
           allergens: ["milk", "celery"],
           familyIds: ["tomato-sauce"],
           ingredientIds: ["tomatoes", "onions", "garlic"],
-          days: { usdaId: 359, room: 540, opened: 4 },
+          days: { usdaId: 359, room: 540, opened: 4, own: { frozen: 90 } },
         },
       ],
       [
         "Tomato paste, tomato puree, tomato concentrate",
-        { role: "condiment", days: { usdaId: 501, room: 810, opened: 5, frozen: 60 } },
+        {
+          role: "condiment",
+          freezing: "cubes",
+          packGrams: 150,
+          days: { usdaId: 501, room: 810, opened: 5, frozen: 60 },
+        },
       ],
     ],
   },
@@ -76,20 +81,22 @@ export const TINS: FoodGroup[] = [
           allergens: ["celery", "gluten", "soy", "milk"],
           ingredientIds: ["chicken", "beef"],
           freezing: "long-life",
-          pieceGrams: 500,
-          packGrams: 5000,
+          portionGrams: 5,
+          pieceGrams: 10,
+          packGrams: 100,
           days: { usdaId: 396, room: 365, opened: 365 },
         },
       ],
       [
-        "Vegetable stock cubes, vegetable bouillon, veg stock cubes",
+        "Vegetable stock cubes, vegetable bouillon, veg stock cubes, vegetable stock pots",
         {
           form: "dried",
           diet: "vegetarian",
           allergens: ["celery", "gluten", "soy", "milk"],
           freezing: "long-life",
-          pieceGrams: 500,
-          packGrams: 5000,
+          portionGrams: 5,
+          pieceGrams: 10,
+          packGrams: 100,
           days: { usdaId: 396, room: 365, opened: 365 },
         },
       ],
@@ -102,6 +109,7 @@ export const TINS: FoodGroup[] = [
       emoji: "🥫",
       form: "tinned",
       freezing: "sealed-tin",
+      isSingleUse: true,
       days: { usdaId: 372, room: 730, opened: 3 },
     },
     rows: [
@@ -115,15 +123,29 @@ export const TINS: FoodGroup[] = [
           ingredientIds: ["corn-on-the-cob"],
         },
       ],
-      ["Bamboo shoots, water chestnuts"],
-      ["Pumpkin puree, canned pumpkin", { emoji: "🎃", ingredientIds: ["pumpkin"] }],
+      ["Bamboo shoots; water chestnuts"],
       [
-        "Canned fruit, tinned fruit, fruit cocktail, fruit cups, pie filling, compote",
+        "Pumpkin puree, canned pumpkin",
+        {
+          emoji: "🎃",
+          ingredientIds: ["pumpkin"],
+          freezing: "decant",
+          days: { usdaId: 372, room: 730, opened: 3, own: { frozen: 90 } },
+        },
+      ],
+      [
+        "Canned fruit, tinned fruit, fruit cocktail, fruit cups, pie filling, compote; maraschino cherries, glace cherries; mincemeat",
         { emoji: "🍑", days: { usdaId: 373, room: 360, opened: 5 } },
       ],
       [
-        "Applesauce, apple sauce, apple puree",
-        { emoji: "🍎", ingredientIds: ["apples"], days: { usdaId: 370, room: 360, opened: 7 } },
+        "Applesauce, apple sauce, apple puree; fruit pouches, fruit puree",
+        {
+          emoji: "🍎",
+          ingredientIds: ["apples"],
+          freezing: "decant",
+          isSingleUse: false,
+          days: { usdaId: 370, room: 360, opened: 7, own: { frozen: 240 } },
+        },
       ],
       [
         "Canned soup, tinned soup, condensed soup, cream of mushroom soup, cream of chicken soup",
@@ -148,138 +170,12 @@ export const TINS: FoodGroup[] = [
           role: "cooking-sauce",
           emoji: "🥥",
           ingredientIds: ["coconut"],
-          packGrams: 120,
+          freezing: "decant",
+          portionGrams: 100,
+          packGrams: 400,
           days: { usdaId: 602, room: 730, opened: 4, frozen: 90 },
         },
       ],
-    ],
-  },
-  {
-    defaults: {
-      category: "other",
-      role: "pickle",
-      emoji: "🥒",
-      freezing: "long-life",
-      days: { usdaId: 353, room: 365, opened: 30 },
-    },
-    rows: [
-      [
-        "Pickles, gherkins, cornichons, dill pickles, pickled cucumbers",
-        { allergens: ["mustard"], familyIds: ["pickled-vegetables"], ingredientIds: ["cucumber"] },
-      ],
-      [
-        "Pickled vegetables, giardiniera, pickled fruit, preserved lemons, antipasti",
-        { allergens: ["mustard"], isGeneric: true },
-      ],
-      [
-        "Pickled onions",
-        { emoji: "🧅", familyIds: ["pickled-vegetables"], ingredientIds: ["onions"] },
-      ],
-      [
-        "Pickled beets, pickled beetroot",
-        {
-          familyIds: ["pickled-vegetables"],
-          ingredientIds: ["beets"],
-          days: { usdaId: 633, room: 365, opened: 30 },
-        },
-      ],
-      [
-        "Pickled jalapeños, pickled peppers, pickled chillies, pepperoncini, banana peppers",
-        { emoji: "🌶️", familyIds: ["pickled-vegetables"], ingredientIds: ["chili-peppers"] },
-      ],
-      ["Pickled ginger, sushi ginger", { ingredientIds: ["ginger"] }],
-      ["Olives, kalamata", { emoji: "🥗", days: { usdaId: 352, room: 360, opened: 14 } }],
-      ["Capers", { days: { room: 365, opened: 90 } }],
-      [
-        "Sauerkraut, pickled cabbage, kraut",
-        {
-          emoji: "🥬",
-          familyIds: ["pickled-vegetables"],
-          ingredientIds: ["cabbage"],
-          days: { fridge: 60, room: 60, opened: 30 },
-        },
-      ],
-      [
-        "Kimchi",
-        {
-          emoji: "🥬",
-          diet: "pescatarian",
-          allergens: ["fish", "shellfish", "soy", "gluten"],
-          ingredientIds: ["cabbage", "garlic", "chili-peppers"],
-          days: { fridge: 90, opened: 30 },
-        },
-      ],
-      [
-        "Roasted red peppers, jarred peppers, pimientos, piquillo peppers",
-        {
-          emoji: "🌶️",
-          ingredientIds: ["bell-peppers"],
-          days: { usdaId: 458, fridge: 120, own: { room: 365, opened: 7 } },
-        },
-      ],
-      [
-        "Sun-dried tomatoes, sundried tomatoes, dried tomatoes",
-        {
-          emoji: "🍅",
-          form: "dried",
-          ingredientIds: ["tomatoes"],
-          days: { usdaId: 397, room: 365, own: { opened: 14 } },
-        },
-      ],
-      [
-        "Artichoke hearts, marinated artichokes, canned artichokes",
-        { emoji: "🥬", ingredientIds: ["artichokes"], days: { usdaId: 372, room: 730, opened: 3 } },
-      ],
-    ],
-  },
-  {
-    defaults: {
-      category: "other",
-      role: "none",
-      emoji: "🍄",
-      form: "dried",
-      freezing: "long-life",
-    },
-    rows: [
-      [
-        "Dried mushrooms, porcini",
-        { ingredientIds: ["mushrooms"], days: { usdaId: 385, room: 365, opened: 90 } },
-      ],
-      [
-        "Dried vegetables, crispy onions, fried shallots",
-        { emoji: "🧅", allergens: ["gluten"], days: { room: 180 } },
-      ],
-      ["Seaweed, nori, kombu, wakame", { emoji: "🍙", days: { room: 180 } }],
-      [
-        "Instant potatoes, instant mash, instant mashed potatoes, dried potatoes, potato flakes",
-        {
-          emoji: "🥔",
-          diet: "vegetarian",
-          allergens: ["milk"],
-          ingredientIds: ["potatoes"],
-          days: { usdaId: 393, room: 300, opened: 180 },
-        },
-      ],
-      [
-        "Stuffing mix, stuffing",
-        {
-          emoji: "🍞",
-          diet: "omnivore",
-          allergens: ["gluten"],
-          hasUnknownIngredients: true,
-          days: { usdaId: 464, room: 270, own: { fridge: 3 } },
-        },
-      ],
-      [
-        "Soup mix, dried soup, instant soup, gravy granules, gravy mix, sauce mix, cup a soup",
-        {
-          emoji: "🍲",
-          diet: "omnivore",
-          hasUnknownIngredients: true,
-          days: { usdaId: 396, room: 365, opened: 365 },
-        },
-      ],
-      ["Rice paper", { emoji: "🍙", days: { room: 365 } }],
     ],
   },
 ];

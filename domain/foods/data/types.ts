@@ -21,13 +21,14 @@ export interface SourcedDays extends StorageDays {
 }
 
 type DerivedField =
-  "id" | "name" | "aliases" | "shelfDays" | "openedDays" | "frozenDays" | "usdaId";
+  "id" | "name" | "aliases" | "varieties" | "shelfDays" | "openedDays" | "frozenDays" | "usdaId";
 
 type FoodTraits = Partial<Omit<Food, DerivedField>> & { days?: SourcedDays };
 
 /**
- * `names` is comma-separated: the US name, then its aliases. The id is the kebab-case of the US
- * name, so changing that name changes the id. Each trait replaces the group's default.
+ * `names` is the US name, then its aliases. Commas separate synonyms, semicolons separate
+ * varieties, and the names before a colon cover every variety: "Soda, pop: sprite; fanta".
+ * The id is the kebab-case of the US name. Each trait replaces the group's default.
  */
 export type FoodRow = [names: string, traits?: FoodTraits];
 

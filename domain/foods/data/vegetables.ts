@@ -5,7 +5,7 @@ export const VEGETABLES: FoodGroup[] = [
     defaults: { category: "produce", role: "quick-vegetable", emoji: "🥦", freezing: "blanch" },
     rows: [
       [
-        "Vegetables, veg, veggies, mixed vegetables, stir fry vegetables, stir fry mix, crudites",
+        "Vegetables, veg, veggies, mixed vegetables, stir fry vegetables, stir fry mix, crudites, soup vegetables",
         { isGeneric: true, days: { usdaId: 276, fridge: 3, frozen: 300 } },
       ],
     ],
@@ -51,11 +51,11 @@ export const VEGETABLES: FoodGroup[] = [
         { familyIds: ["vegetables", "beans"], days: { usdaId: 273, fridge: 3, frozen: 240 } },
       ],
       [
-        "Peas, garden peas, petits pois, pea pods",
+        "Peas, garden peas, petits pois, pea pods, green peas",
         { days: { usdaId: 273, fridge: 3, frozen: 240 } },
       ],
       [
-        "Snap peas, sugar snaps, snow peas, mangetout, mange tout",
+        "Snap peas, sugar snaps, snow peas, mangetout, mange tout, snow pea pods, snap pea pods",
         { familyIds: ["peas"], days: { usdaId: 273, fridge: 3, frozen: 240 } },
       ],
       ["Fava beans, broad beans, lima beans", { days: { usdaId: 273, fridge: 3, frozen: 240 } }],
@@ -70,13 +70,15 @@ export const VEGETABLES: FoodGroup[] = [
       ],
       ["Baby corn, baby sweetcorn", { emoji: "🌽", days: { fridge: 4, frozen: 240 } }],
       ["Okra, bhindi", { days: { usdaId: 293, fridge: 2, room: 1, frozen: 300 } }],
+      ["Samphire", { emoji: "🌱", days: { fridge: 3, frozen: 180 } }],
+      ["Nopales, cactus paddles", { emoji: "🌵", days: { fridge: 7, frozen: 180 } }],
       ["Fennel", { pieceGrams: 250, days: { fridge: 7, frozen: 180 } }],
       [
         "Bean sprouts, beansprouts, mung bean sprouts",
         { emoji: "🌱", freezing: "watery", days: { fridge: 2 } },
       ],
       [
-        "Chayote, bottle gourd, bitter melon, bitter gourd, gourd, winter melon",
+        "Chayote; bottle gourd; bitter melon, bitter gourd; winter melon",
         { emoji: "🥒", pieceGrams: 250, days: { fridge: 7, room: 2, frozen: 180 } },
       ],
     ],
@@ -98,6 +100,7 @@ export const VEGETABLES: FoodGroup[] = [
         "Plantains",
         {
           emoji: "🍌",
+          usualLocation: "counter",
           pieceGrams: 200,
           days: { usdaId: 268, fridge: 3, frozen: 300, own: { room: 3 } },
         },
@@ -114,11 +117,14 @@ export const VEGETABLES: FoodGroup[] = [
     },
     rows: [
       [
-        "Tomatoes, plum tomato, beef tomato, beefsteak tomato, roma",
-        { days: { usdaId: 306, frozen: 60, own: { fridge: 7, room: 4, opened: 2 } } },
+        "Tomatoes, plum tomato, beef tomato, beefsteak tomato, roma, toms",
+        {
+          usualLocation: "counter",
+          days: { usdaId: 306, frozen: 60, own: { fridge: 7, room: 4, opened: 2 } },
+        },
       ],
       [
-        "Cherry tomatoes, grape tomatoes, baby tomatoes, baby plum tomatoes, cherry toms",
+        "Cherry tomatoes, grape tomatoes, baby tomatoes, baby plum tomatoes, cherry toms, snack tomatoes, cocktail tomatoes",
         {
           familyIds: ["tomatoes"],
           pieceGrams: 15,
@@ -145,7 +151,7 @@ export const VEGETABLES: FoodGroup[] = [
       ],
       ["Portobello mushrooms, portobello, portabella", { pieceGrams: 80 }],
       ["Shiitake mushrooms, shiitake"],
-      ["Oyster mushrooms, king oyster, enoki, shimeji, chanterelles"],
+      ["Oyster mushrooms, king oyster; enoki; shimeji; chanterelles"],
     ],
   },
   {
@@ -228,6 +234,7 @@ export const VEGETABLES: FoodGroup[] = [
         "Avocados, avo",
         {
           familyIds: ["vegetables", "fruit"],
+          usualLocation: "counter",
           days: { usdaId: 250, fridge: 3, own: { room: 3, opened: 1, frozen: 90 } },
         },
       ],
