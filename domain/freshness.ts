@@ -1,4 +1,4 @@
-import { countDaysBetween, type LocalDate } from "./dates";
+import { addDaysToDate, countDaysBetween, type LocalDate } from "./dates";
 
 /** An item is flagged, and counted by the bell, at or below this many days left. */
 export const EXPIRING_SOON_DAYS = 2;
@@ -40,10 +40,32 @@ export function formatDaysLeft(daysLeft: number): string {
   return `${Math.floor(daysLeft / DAYS_PER_YEAR)} years`;
 }
 
-/** Returns a copy of `items`, soonest expiry first. Items with equal dates keep their order. */
-export function sortByExpiry<Item extends Dated>(items: readonly Item[]): Item[] {
-  return [...items].sort((first, second) => {
-    if (first.expiresOn === second.expiresOn) return 0;
-    return first.expiresOn < second.expiresOn ? -1 : 1;
-  });
+/** Returns a copy of `items`, soonest expiry first, then by name. */
+export function sortByExpiry<Item extends Dated & { name: string }>(
+  items: readonly Item[],
+): Item[] {
+  return [...items].sort(
+    (first, second) =>
+      compareStrings(first.expiresOn, second.expiresOn) || compareStrings(first.name, second.name),
+  );
+}
+
+/** Compares by code unit. `localeCompare` is too slow on Hermes for thousands of items. */
+function compareStrings(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
+
+/** Returns the in-date items with at most `maxDaysLeft` days left. */
+export function filterDueWithin<Item extends Dated>(
+  items: readonly Item[],
+  maxDaysLeft: number,
+  today: LocalDate,
+): Item[] {
+  const lastDate = addDaysToDate(today, maxDaysLeft);
+  return items.filter((item) => item.expiresOn >= today && item.expiresOn <= lastDate);
+}
+
+export function countExpiringSoon(items: readonly Dated[], today: LocalDate): number {
+  return filterDueWithin(items, EXPIRING_SOON_DAYS, today).length;
 }

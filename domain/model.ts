@@ -41,8 +41,16 @@ export type Allergen = (typeof ALLERGENS)[number];
 
 export type ItemStatus = "active" | "rescued" | "eaten" | "wasted" | "deleted";
 
-/** Origin of an item's `expiresOn`. */
-export type DateSource = "photo" | "safety-limit" | "catalogue" | "user" | "opened" | "thawed";
+/** Origins of an item's `expiresOn`. */
+export const DATE_SOURCES = [
+  "photo",
+  "safety-limit",
+  "catalogue",
+  "user",
+  "opened",
+  "thawed",
+] as const;
+export type DateSource = (typeof DATE_SOURCES)[number];
 
 export type Stage = 1 | 2 | 3 | 4 | 5;
 

@@ -1,10 +1,24 @@
+/** Colours that are the same in both schemes. `onBrand` is legible on each of the fills. */
+const brandColors = {
+  drawer: "#4C5D6B",
+  drawerActiveRow: "rgba(255, 255, 255, 0.12)",
+  avatar: "#C1E0EC",
+  pillGreen: "#3A863D",
+  pillOrange: "#DF3600",
+  pillBlue: "#0B79D0",
+  onBrand: "#FFFFFF",
+  dishPlate: "rgba(255, 255, 255, 0.92)",
+  dishTag: "rgba(0, 0, 0, 0.38)",
+};
+
 export const lightColors = {
+  ...brandColors,
   background: "#C1E0EC",
   surface: "#FFFFFF",
   surfaceMuted: "#EDF5F9",
   heading: "#004080",
   text: "#333333",
-  textSecondary: "#565656",
+  textSecondary: "#606060",
   primary: "#005DC2",
   onPrimary: "#FFFFFF",
   primaryMuted: "#E1EFFD",
@@ -14,11 +28,15 @@ export const lightColors = {
   warning: "#FFB020",
   onWarning: "#1A1A1A",
   warningMuted: "#FFF4DC",
+  warningText: "#8A5600",
+  streak: "#DF3600",
   success: "#2B7230",
   onSuccess: "#FFFFFF",
   successMuted: "#E5F4E6",
   border: "#EEEEEE",
   outline: "#7D8A93",
+  chipBorder: "#CFDFE8",
+  placeholder: "#767676",
   overlay: "rgba(0, 0, 0, 0.5)",
   toast: "#22303A",
   toastAction: "#8FCBFF",
@@ -27,6 +45,7 @@ export const lightColors = {
 export type Colors = typeof lightColors;
 
 export const darkColors: Colors = {
+  ...brandColors,
   background: "#1A1A1A",
   surface: "#2D2D2D",
   surfaceMuted: "#242424",
@@ -42,23 +61,28 @@ export const darkColors: Colors = {
   warning: "#FFB020",
   onWarning: "#1A1A1A",
   warningMuted: "#3A2E12",
+  warningText: "#FFB020",
+  streak: "#FF8A50",
   success: "#6CC770",
   onSuccess: "#10230F",
   successMuted: "#1C301D",
   border: "#404040",
   outline: "#8C8C8C",
+  chipBorder: "#4A4A4A",
+  placeholder: "#A0A0A0",
   overlay: "rgba(0, 0, 0, 0.7)",
   toast: "#3C4A55",
   toastAction: "#A9D7FF",
 };
 
-/** Colours that are the same in both schemes. `onBrand` is legible on each of the fills. */
-export const brandColors = {
-  drawer: "#4C5D6B",
-  drawerShade: "rgba(0, 0, 0, 0.14)",
-  drawerActiveRow: "rgba(255, 255, 255, 0.12)",
-  green: "#3A863D",
-  orange: "#DF3600",
-  blue: "#0B79D0",
-  onBrand: "#FFFFFF",
-};
+/** Backgrounds of dish cards, from top to bottom. `onBrand` is legible on the lower half. */
+export const dishGradients = {
+  produce: ["#69B35B", "#17512B"],
+  dairy: ["#E5A53A", "#7A3F06"],
+  meat: ["#E8744F", "#7C1D17"],
+  fish: ["#3FA9B8", "#0B4262"],
+  bakery: ["#CF9455", "#5E3413"],
+  cooked: ["#C56A9A", "#571C46"],
+  other: ["#7B8FD6", "#2A3473"],
+  freeze: ["#62B4EE", "#0D4589"],
+} as const;

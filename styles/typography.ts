@@ -6,10 +6,14 @@ export const fontFamilies = {
   heavy: "Nunito_900Black",
 };
 
+/** Font scale limit for headers, badges and other text that cannot wrap. */
+export const MAX_CHROME_FONT_SCALE = 1.3;
+
 export const textVariants = {
   display: { fontFamily: fontFamilies.heavy, fontSize: 44, lineHeight: 54 },
   hero: { fontFamily: fontFamilies.heavy, fontSize: 28, lineHeight: 36 },
   title: { fontFamily: fontFamilies.heavy, fontSize: 24, lineHeight: 31 },
+  figure: { fontFamily: fontFamilies.heavy, fontSize: 20, lineHeight: 27 },
   section: {
     fontFamily: fontFamilies.heavy,
     fontSize: 18,

@@ -1,0 +1,3 @@
+export { AppDrawer as default } from "@/components/shell/AppDrawer";
+
+export const unstable_settings = { anchor: "index" };

@@ -1,0 +1,25 @@
+import { Drawer } from "expo-router/drawer";
+
+import { useColors } from "@/context/ColorsContext";
+import { sizes } from "@/styles/metrics";
+
+import { DrawerMenu } from "./DrawerMenu";
+
+export function AppDrawer() {
+  const colors = useColors();
+  return (
+    <Drawer
+      backBehavior="history"
+      drawerContent={(props) => <DrawerMenu {...props} />}
+      screenOptions={{
+        headerShown: false,
+        drawerType: "front",
+        // An edge swipe would compete with the Pantry's row swipes and Android's back gesture.
+        swipeEnabled: false,
+        overlayColor: colors.overlay,
+        overlayAccessibilityLabel: "Close menu",
+        drawerStyle: { width: sizes.drawer, backgroundColor: colors.drawer },
+      }}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import { useEffect } from "react";
+
+import { useServices } from "@/context/ServicesContext";
+import { useHasLaunched } from "@/hooks/useHasLaunched";
+import { useSignIn } from "@/hooks/useSignIn";
+
+/** Starts the work that Home does not need, once Home is usable. */
+export function BackgroundTasks() {
+  return useHasLaunched() ? <RunningTasks /> : null;
+}
+
+function RunningTasks() {
+  const { crashReporter } = useServices();
+
+  useEffect(() => {
+    void crashReporter.startReporting();
+  }, [crashReporter]);
+  useSignIn();
+
+  return null;
+}

@@ -1,0 +1,43 @@
+import { toLocalDate, type LocalDate } from "./dates";
+import { findItemFood, isAllowedByPreferences } from "./foods";
+import { AMBER_MAX_DAYS, filterDueWithin, sortByExpiry } from "./freshness";
+import type { FoodItem, Kitchen, Rescue } from "./model";
+import { getIngredientState } from "./rescues";
+
+/** Bounds the catalogue lookups that Home makes at launch. */
+const MAX_CANDIDATE_COUNT = 12;
+
+type TonightProposal =
+  | { kind: "open-rescue"; rescue: Rescue }
+  | { kind: "urgent-item"; item: FoodItem; otherItems: FoodItem[] };
+
+/** Proposes today's latest unfinished rescue, or else the most valuable of the soonest items. */
+export function getTonightProposal(kitchen: Kitchen, today: LocalDate): TonightProposal | null {
+  const rescue = kitchen.openRescues.findLast(
+    ({ createdAt, itemIds }) =>
+      toLocalDate(new Date(createdAt)) >= today &&
+      itemIds.every((id) => getIngredientState(kitchen, id, today) === "active"),
+  );
+  if (rescue) return { kind: "open-rescue", rescue };
+
+  const candidates = listRescueCandidates(kitchen, AMBER_MAX_DAYS, today);
+  const [item] = candidates
+    .filter(({ expiresOn }) => expiresOn === candidates[0]?.expiresOn)
+    .sort((first, second) => second.estValue - first.estValue);
+  if (!item) return null;
+  return { kind: "urgent-item", item, otherItems: candidates.filter((other) => other !== item) };
+}
+
+/** Returns the soonest in-date items that a dish could use and that the user's diet allows. */
+export function listRescueCandidates(
+  kitchen: Pick<Kitchen, "items" | "preferences">,
+  maxDaysLeft: number,
+  today: LocalDate,
+): FoodItem[] {
+  return sortByExpiry(filterDueWithin(kitchen.items, maxDaysLeft, today))
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .filter(
+      (item) =>
+        findItemFood(item)?.role !== "none" && isAllowedByPreferences(item, kitchen.preferences),
+    );
+}

@@ -1,0 +1,36 @@
+import { router } from "expo-router";
+
+import type { RescueType } from "@/domain/model";
+
+/** What the user was trying to do; the Paywall resumes it after a purchase. */
+export type PaywallIntent = "scan" | "plans" | "report" | "mascot" | "settings";
+
+/** Goes to the previous screen, or to Home when a deep link left none. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace("/");
+}
+
+/** Closes every stacked screen and shows a drawer screen. */
+export function returnToScreen(path: "/" | "/pantry" | "/plans" | "/freezer"): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate(path);
+}
+
+export function openPaywall(intent: PaywallIntent): void {
+  router.navigate({ pathname: "/paywall", params: { intent } });
+}
+
+export function openItem(itemId: string): void {
+  router.navigate({ pathname: "/item/[id]", params: { id: itemId } });
+}
+
+/** Without `type`, the Rescue screen chooses the type that suits the item. */
+export function openRescueForItem(itemId: string, type?: RescueType): void {
+  router.navigate({ pathname: "/rescue", params: { itemId, type } });
+}
+
+/** `rescueId` identifies an element of `kitchen.openRescues`. */
+export function openStoredRescue(rescueId: string): void {
+  router.navigate({ pathname: "/rescue", params: { rescueId } });
+}

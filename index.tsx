@@ -1,0 +1,33 @@
+import "@expo/metro-runtime";
+
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { registerRootComponent } from "expo";
+
+import { createFirebaseBackend } from "@/firebase/backend";
+import { loadNativeSetup } from "@/firebase/nativeSetup";
+import { createDeviceConnectivity } from "@/services/connectivity";
+import { createCrashReporter } from "@/services/crashReporter";
+import type { Services } from "@/services/services";
+
+import { readBuildSettings } from "./buildSettings";
+import { phoneServices } from "./phoneServices";
+import { Root } from "./Root";
+
+const settings = readBuildSettings();
+
+const services: Services = {
+  ...phoneServices,
+  config: settings.appConfig,
+  backend: createFirebaseBackend({
+    config: settings.firebase,
+    storage: AsyncStorage,
+    loadSetup: () => loadNativeSetup(AsyncStorage),
+  }),
+  connectivity: createDeviceConnectivity(),
+  crashReporter: createCrashReporter(settings.sentryDsn),
+  // docs/deployment.md describes how to supply these two.
+  billing: null,
+  thumbnails: null,
+};
+
+registerRootComponent(() => <Root services={services} />);

@@ -1,0 +1,105 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { Kitchen } from "@/domain/model";
+import type { KeyValueStorage } from "@/services/keyValueStorage";
+
+import { writeKitchenRecord } from "./kitchenStorage";
+import {
+  getBackupKey,
+  KEY_PREFIX,
+  KITCHEN_KEY,
+  parseKitchenRecord,
+  StorageFormatError,
+  type KitchenRecord,
+} from "./storageFormat";
+import { createTaskQueue } from "./taskQueue";
+
+export type LoadFailure = "read-failed" | StorageFormatError["reason"];
+
+export interface KitchenChange {
+  before: Kitchen;
+  after: Kitchen;
+}
+
+export interface KitchenState extends KitchenRecord {
+  /** `kitchen` is empty and cannot be updated until this is "ready". */
+  status: "loading" | "ready" | LoadFailure;
+  /** Increases with each erasure, which invalidates updates that began before it. */
+  generation: number;
+  loadKitchen(): Promise<void>;
+  /**
+   * Writes the result of `transform` to storage, and only then publishes it. Rejects, changing
+   * nothing, if `transform` throws or the write fails. Resolves with null if `generation` is stale.
+   */
+  updateKitchen(
+    transform: (kitchen: Kitchen) => Kitchen,
+    generation: number,
+  ): Promise<KitchenChange | null>;
+  /** Replaces the kitchen with `prepare(emptyKitchen)` and removes every other stored record. */
+  eraseKitchen(prepare: (emptyKitchen: Kitchen) => Kitchen): Promise<void>;
+  /** Copies a corrupt record to a backup key, then starts with an empty kitchen. */
+  replaceCorruptKitchen(): Promise<void>;
+}
+
+export type KitchenStore = StoreApi<KitchenState>;
+
+/**
+ * zustand's `persist` middleware is not used: it publishes before it writes, and it overwrites
+ * storage with defaults after a failed read.
+ */
+export function createKitchenStore(
+  storage: KeyValueStorage,
+  createEmptyKitchen: () => Kitchen,
+): KitchenStore {
+  const enqueueTask = createTaskQueue();
+
+  return createStore<KitchenState>((set, get) => ({
+    status: "loading",
+    generation: 0,
+    kitchen: createEmptyKitchen(),
+    shards: [],
+
+    loadKitchen: () =>
+      enqueueTask(async () => {
+        try {
+          const json = await storage.getItem(KITCHEN_KEY);
+          set({ ...(json === null ? {} : parseKitchenRecord(json)), status: "ready" });
+        } catch (error) {
+          set({ status: error instanceof StorageFormatError ? error.reason : "read-failed" });
+        }
+      }),
+
+    updateKitchen: (transform, generation) =>
+      enqueueTask(async () => {
+        const { status, kitchen: before, shards } = get();
+        if (generation !== get().generation) return null;
+        if (status !== "ready") throw new Error(`Cannot update the kitchen: status=${status}`);
+        const kitchen = transform(before);
+        if (kitchen !== before) set(await writeKitchenRecord(storage, { kitchen, shards }));
+        return { before, after: get().kitchen };
+      }),
+
+    eraseKitchen: (prepare) =>
+      enqueueTask(async () => {
+        const keys = await storage.getAllKeys();
+        const record = await writeKitchenRecord(storage, {
+          kitchen: prepare(createEmptyKitchen()),
+          shards: [],
+        });
+        set({ ...record, generation: get().generation + 1 });
+        const obsoleteKeys = keys.filter(
+          (key) => key.startsWith(KEY_PREFIX) && key !== KITCHEN_KEY,
+        );
+        await Promise.all(obsoleteKeys.map((key) => storage.removeItem(key)));
+      }),
+
+    replaceCorruptKitchen: () =>
+      enqueueTask(async () => {
+        if (get().status !== "corrupt") return;
+        const kitchen = createEmptyKitchen();
+        const json = await storage.getItem(KITCHEN_KEY);
+        if (json !== null) await storage.setItem(getBackupKey(kitchen), json);
+        set({ ...(await writeKitchenRecord(storage, { kitchen, shards: [] })), status: "ready" });
+      }),
+  }));
+}

@@ -1,0 +1,10 @@
+/** Returns a function that runs tasks one at a time, in call order, whether or not they fail. */
+export function createTaskQueue() {
+  let lastTask: Promise<unknown> = Promise.resolve();
+
+  return function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = lastTask.then(task, task);
+    lastTask = result;
+    return result;
+  };
+}
