@@ -1,0 +1,37 @@
+import { openURL } from "expo-linking";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Row } from "@/components/ui/Row";
+import { Touchable } from "@/components/ui/Touchable";
+import { useServices } from "@/context/ServicesContext";
+import { useToast } from "@/context/ToastContext";
+import { spacing } from "@/styles/metrics";
+
+export function LegalLinks() {
+  const { termsUrl, privacyUrl } = useServices().config;
+  return (
+    <Row isWrapping style={styles.links}>
+      <LegalLink label="Terms of use" url={termsUrl} />
+      <LegalLink label="Privacy policy" url={privacyUrl} />
+    </Row>
+  );
+}
+
+function LegalLink({ label, url }: { label: string; url: string }) {
+  const showToast = useToast();
+  const openLink = () =>
+    openURL(url).catch(() => showToast({ tone: "error", message: `Couldn't open ${url}` }));
+  return (
+    <Touchable role="link" onPress={openLink} style={styles.link}>
+      <AppText variant="captionBold" color="primary">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { justifyContent: "center", columnGap: spacing.xl, rowGap: 0 },
+  link: { justifyContent: "center" },
+});
