@@ -225,7 +225,7 @@ export const EGG_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "
     minutes: 25,
     title: "Baked egg and {cheese} cups",
     slots: {
-      eggs: requireMain("eggs egg-whites"),
+      eggs: requireMain("eggs"),
       cheese: requireMain("cottage-cheese ricotta quark cream-cheese"),
       extra: allowMain("bell-peppers cherry-tomatoes green-onions ham chives", 2),
     },

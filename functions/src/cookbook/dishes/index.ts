@@ -1,5 +1,48 @@
 import type { Dish } from "../types";
+import { BAKED_DISHES } from "./bakes";
+import { BREAKFAST_DISHES } from "./breakfasts";
+import { COLD_PLATE_DISHES } from "./coldPlates";
+import { COLD_SALAD_DISHES } from "./coldSalads";
+import { COLD_SWEET_DISHES } from "./coldSweets";
+import { CURRY_DISHES } from "./curries";
+import { DESSERT_DISHES } from "./desserts";
 import { EGG_DISHES } from "./eggs";
+import { LEFTOVER_DISHES } from "./leftovers";
+import { LUNCH_DISHES } from "./lunches";
+import { PAN_DISHES } from "./panSuppers";
 import { PASTA_DISHES } from "./pasta";
+import { PASTRY_DISHES } from "./pastries";
+import { RICE_DISHES } from "./rice";
+import { SIMPLE_PROTEIN_DISHES } from "./simpleProteins";
+import { SOUP_DISHES } from "./soups";
+import { STEW_DISHES } from "./stews";
+import { STIR_FRY_DISHES } from "./stirFries";
+import { TRAYBAKE_DISHES } from "./traybakes";
+import { VEGETABLE_DISHES } from "./vegetables";
+import { WARM_SALAD_DISHES } from "./warmSalads";
+import { WRAP_DISHES } from "./wraps";
 
-export const DISHES: readonly Dish[] = [...EGG_DISHES, ...PASTA_DISHES];
+export const DISHES: readonly Dish[] = [
+  ...BAKED_DISHES,
+  ...BREAKFAST_DISHES,
+  ...COLD_PLATE_DISHES,
+  ...COLD_SALAD_DISHES,
+  ...COLD_SWEET_DISHES,
+  ...CURRY_DISHES,
+  ...DESSERT_DISHES,
+  ...EGG_DISHES,
+  ...LEFTOVER_DISHES,
+  ...LUNCH_DISHES,
+  ...PAN_DISHES,
+  ...PASTA_DISHES,
+  ...PASTRY_DISHES,
+  ...RICE_DISHES,
+  ...SIMPLE_PROTEIN_DISHES,
+  ...SOUP_DISHES,
+  ...STEW_DISHES,
+  ...STIR_FRY_DISHES,
+  ...TRAYBAKE_DISHES,
+  ...VEGETABLE_DISHES,
+  ...WARM_SALAD_DISHES,
+  ...WRAP_DISHES,
+];

@@ -33,7 +33,6 @@ export const CUPBOARD_PROFILES: ProfileRow[] = [
   ["polenta", { amount: "50 g" }],
   ["@cooked-starch", { amount: "180 g", cook: "reheat * until steaming hot" }],
   ["cooked-potatoes", { cut: "roughly chop *", fry: 8 }],
-  ["frozen-fries", { amount: "150 g", roast: 25 }],
   ["@cereal", { amount: "50 g" }],
 
   ["@baking chia-seeds flaxseed", { amount: "1 tbsp" }],

@@ -4,7 +4,7 @@ import { getCookingMinutes, getInstruction, getProfile, isCountable } from "../p
 import { isCookingMethod, isInstructionStyle, type InstructionStyle } from "../profiles/types";
 import type { Assignment, Dish, Ingredient, SlotFill } from "../types";
 import { countPieces, formatDuration, formatFoodAmount, formatMeasure } from "./amounts";
-import { toPlural, toSingular } from "./names";
+import { shortenLabel, toPlural, toSingular } from "./names";
 import { formatList, replacePlaceholders, resolveSections, type Placeholder } from "./template";
 
 interface StepContext {
@@ -44,7 +44,7 @@ function mentionFill(fill: SlotFill, placeholder: Placeholder, context: StepCont
   const { servings, nounsByFill } = context;
   const { ingredient, slot, isUsedUp } = fill;
   const earlierNoun = nounsByFill.get(fill);
-  if (earlierNoun) return `the ${earlierNoun}`;
+  if (earlierNoun) return `the ${shortenLabel(earlierNoun)}`;
 
   const amount = getAmount(fill, placeholder);
   if (!isUsedUp) {

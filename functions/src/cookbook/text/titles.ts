@@ -80,11 +80,19 @@ function createTitlePattern(dish: Dish, getPattern: (placeholder: Placeholder) =
   return new RegExp(`^${replacePlaceholders(exactSource, getPattern)}$`, "i");
 }
 
+/** A loose pattern rejects most titles before the costly list of food names is built. */
+const loosePatterns = new WeakMap<Dish, RegExp>();
+const exactPatterns = new WeakMap<Dish, RegExp>();
+
 /** Returns true when some assignment of `dish` has `title`. */
 export function matchesTitle(dish: Dish, title: string): boolean {
-  // The first pattern rejects most titles before the costly list of food names is built.
-  return (
-    createTitlePattern(dish, () => ".+").test(title) &&
-    createTitlePattern(dish, (placeholder) => createNamesPattern(dish, placeholder)).test(title)
-  );
+  const loosePattern = loosePatterns.get(dish) ?? createTitlePattern(dish, () => ".+");
+  loosePatterns.set(dish, loosePattern);
+  if (!loosePattern.test(title)) return false;
+
+  const exactPattern =
+    exactPatterns.get(dish) ??
+    createTitlePattern(dish, (placeholder) => createNamesPattern(dish, placeholder));
+  exactPatterns.set(dish, exactPattern);
+  return exactPattern.test(title);
 }

@@ -1,0 +1,249 @@
+import { allowAccent, allowMain, defineDishes, requireAccent, requireMain } from "../defineDishes";
+import {
+  BAKING_FRUIT,
+  BUTTER,
+  FLOUR,
+  FRESH_BERRIES,
+  NUTS,
+  POURING_CREAM,
+  SUGAR,
+  SWEETENERS,
+  SYRUPS,
+  WHITE_RICE,
+} from "./foodGroups";
+import { BUTTER_OR_OIL, HOT_OVEN, LOW_OVEN, MODERATE_OVEN } from "./phrases";
+
+const DESSERT_TOPPINGS =
+  "@plain-yogurt heavy-cream cream light-cream creme-fraiche mascarpone custard ice-cream";
+
+export const DESSERT_DISHES = defineDishes({ meal: "dessert", type: "recipe", kind: "sweet" }, [
+  {
+    id: "crumble",
+    cuisine: "British",
+    minutes: 40,
+    title: "Warm {fruit:name} under a golden crumble",
+    slots: {
+      fruit: requireMain([BAKING_FRUIT, "rhubarb"], 2),
+      flour: requireMain([FLOUR, "oats"]),
+      butter: requireMain(BUTTER),
+      sugar: requireAccent(SUGAR),
+      spice: allowAccent("cinnamon ground-ginger"),
+      topping: allowAccent(DESSERT_TOPPINGS),
+    },
+    steps: [
+      `${MODERATE_OVEN} {fruit:chunk}. Put {fruit} in a baking dish with [{spice} and ]a splash of water.`,
+      "Rub {butter=30 g} into {flour=50 g} with your fingertips, then stir in {sugar=25 g} and a pinch of salt.",
+      "Scatter over the fruit and bake for 35 minutes, until golden and bubbling. [Serve with {topping}.]",
+    ],
+  },
+  {
+    id: "compote",
+    cuisine: "French",
+    minutes: 10,
+    title: "Warm {fruit} compote[ with {topping:name}]",
+    slots: {
+      fruit: requireMain([BAKING_FRUIT, "mangoes fruit"], 2),
+      sweet: allowAccent(SWEETENERS),
+      spice: allowAccent("cinnamon vanilla-extract"),
+      topping: allowMain([DESSERT_TOPPINGS, "flavored-yogurt rice-pudding ricotta quark"]),
+    },
+    steps: [
+      "{fruit:chunk}. Put {fruit+sweet+spice} in a small pan with {=1 tbsp} water.",
+      "Cover and simmer over a medium-low heat for {fruit:boil}, until soft and juicy.",
+      "[Spoon over {topping}.|Eat warm, or chill and use within three days.]",
+    ],
+  },
+  {
+    id: "poached-sharp-fruit",
+    cuisine: "British",
+    minutes: 15,
+    title: "Sweet poached {fruit:name}",
+    slots: {
+      fruit: requireMain("rhubarb quince cranberries"),
+      sweet: requireAccent([SUGAR, SYRUPS]),
+      topping: allowMain(DESSERT_TOPPINGS),
+    },
+    steps: [
+      "{fruit:cut}. Dissolve {sweet=2 tbsp} in {=75 ml} water over a medium heat.",
+      "Add {fruit}, cover and simmer gently for {fruit:boil}, until tender.",
+      "Cool a little in the pan and serve with the juices[ and {topping}].",
+    ],
+  },
+  {
+    id: "caramelised-fruit",
+    cuisine: "French",
+    minutes: 10,
+    title: "Pan-caramelised {fruit:name}[ with {topping:name}]",
+    slots: {
+      fruit: requireMain("bananas apples pears peaches nectarines plums apricots figs pineapple"),
+      butter: allowAccent(BUTTER),
+      sweet: allowAccent(SWEETENERS),
+      topping: allowMain([DESSERT_TOPPINGS, "pancakes waffles"]),
+      nuts: allowAccent(NUTS),
+    },
+    steps: [
+      `{fruit:cut}. Heat ${BUTTER_OR_OIL} in a frying pan over a medium-high heat.`,
+      "Fry for {fruit:fry}, turning once, until golden. [Add {sweet} and bubble for 1 minute.]",
+      "Add a tiny pinch of salt and serve warm[, with {topping+nuts}].",
+    ],
+  },
+  {
+    id: "roast-fruit",
+    cuisine: "Italian",
+    minutes: 20,
+    title: "Jammy roast {fruit:name}[ with {topping:name}]",
+    slots: {
+      fruit: requireMain("@stone-fruit grapes pears strawberries", 2),
+      sweet: allowAccent(SYRUPS),
+      topping: allowMain([DESSERT_TOPPINGS, "ricotta"]),
+    },
+    steps: [
+      `${HOT_OVEN} {fruit:cut}.`,
+      "Spread in a snug baking dish with [{sweet} and ]a splash of water. Roast for {fruit:roast}, until slumped and sticky.",
+      "Serve warm with the juices[ and {topping}].",
+    ],
+  },
+  {
+    id: "grilled-citrus",
+    cuisine: "American",
+    minutes: 10,
+    title: "Grilled {fruit:name}[ with {sweet+topping:name}]",
+    slots: {
+      fruit: requireMain("@sweet-citrus"),
+      sweet: allowAccent([SYRUPS, "brown-sugar"]),
+      spice: allowAccent("cinnamon"),
+      topping: allowMain("@plain-yogurt mascarpone"),
+    },
+    steps: [
+      "Heat the grill to high. Peel {fruit}, cut into thick rounds and lay on a foil-lined tray.",
+      "[Top with {sweet+spice}.] Grill for 5 minutes, until hot and caught at the edges.",
+      "Serve warm with the juices[ and {topping}].",
+    ],
+  },
+  {
+    id: "bread-pudding",
+    cuisine: "British",
+    minutes: 50,
+    title: "Custardy {bread} pudding[ with {fruit:name}]",
+    slots: {
+      bread: requireMain(
+        "bread white-bread whole-wheat-bread brioche baguette bread-rolls croissants cinnamon-rolls pastries donuts",
+      ),
+      milk: requireMain("@milk"),
+      eggs: requireAccent("eggs"),
+      sugar: requireAccent([SUGAR, SYRUPS]),
+      fruit: allowMain("raisins bananas blueberries raspberries chocolate"),
+      spice: allowAccent("cinnamon nutmeg vanilla-extract"),
+    },
+    steps: [
+      `${MODERATE_OVEN} {fruit:cut}. Tear {bread} into an oiled baking dish[ and tuck in {fruit}].`,
+      "Whisk {milk=200 ml} with {eggs=1}[, {spice}] and {sugar=1.5 tbsp}. Pour over and soak for 10 minutes.",
+      "Bake for 35 minutes, until golden and set in the middle.",
+    ],
+  },
+  {
+    id: "milk-rice",
+    cuisine: "British",
+    minutes: 40,
+    title: "Sweet, slow-stirred milky rice",
+    slots: {
+      milk: requireMain("@milk"),
+      rice: requireMain([WHITE_RICE, "risotto-rice sushi-rice"]),
+      sugar: requireAccent([SUGAR, SYRUPS]),
+      spice: allowAccent("cinnamon vanilla-extract nutmeg"),
+      topping: allowAccent(["jam raisins mangoes", FRESH_BERRIES]),
+    },
+    steps: [
+      "Put {rice=40 g} in a heavy pan with {milk=350 ml}[, {spice}] and {sugar=1 tbsp}.",
+      "Simmer on low for 35 minutes, stirring often, until soft and creamy.",
+      "{topping:cut}. Spoon into bowls[, top with {topping}] and eat straight away.",
+    ],
+  },
+  {
+    id: "banana-squares",
+    kind: "bake",
+    cuisine: "American",
+    minutes: 40,
+    title: "Squidgy {banana+extra} squares",
+    slots: {
+      banana: requireMain("bananas"),
+      oats: requireMain("oats"),
+      extra: allowAccent("chocolate chocolate-chips raisins walnuts pecans blueberries"),
+      spread: allowAccent("peanut-butter almond-butter honey"),
+      spice: allowAccent("cinnamon"),
+    },
+    steps: [
+      `${MODERATE_OVEN} Mash {banana} with [{spread+spice}, plus ]a pinch of salt. {extra:cut}.`,
+      "Stir in {oats+extra}, adding more oats if the mixture is sloppy. Press into a lined tin, 2 cm deep.",
+      "Bake for 22 minutes, until golden. Cool for 10 minutes and cut into squares.",
+    ],
+  },
+  {
+    id: "clafoutis",
+    kind: "bake",
+    cuisine: "French",
+    minutes: 40,
+    title: "{fruit} clafoutis",
+    slots: {
+      fruit: requireMain("cherries @stone-fruit blueberries raspberries blackberries pears grapes"),
+      milk: requireMain(["@milk", POURING_CREAM]),
+      eggs: requireAccent("eggs"),
+      flour: requireAccent("flour almond-flour"),
+      sugar: requireAccent(SUGAR),
+    },
+    steps: [
+      `${MODERATE_OVEN} {fruit:cut}. Spread {fruit} in an oiled baking dish.`,
+      "Whisk {eggs=1} with {sugar=20 g} and {flour=20 g}, then whisk in {milk=100 ml}. Pour over the fruit.",
+      "Bake for 30 minutes, until puffed and set. Eat warm.",
+    ],
+  },
+  {
+    id: "chocolate-pots",
+    cuisine: "French",
+    minutes: 70,
+    title: "Little {chocolate} pots",
+    slots: {
+      cream: requireMain("heavy-cream cream light-cream plant-cream"),
+      chocolate: requireMain("chocolate chocolate-chips"),
+      fruit: allowMain([FRESH_BERRIES, "cherries"]),
+    },
+    steps: [
+      "Put {chocolate=50 g} in a bowl, in small pieces. Heat {cream=75 ml} on medium for 2 minutes, until steaming.",
+      "Pour it into the bowl, wait 1 minute and stir until glossy. Divide between small cups.",
+      "Chill for 1 hour, until softly set. {fruit:cut}. [Top with {fruit}.]",
+    ],
+  },
+  {
+    id: "posset",
+    cuisine: "British",
+    minutes: 190,
+    title: "{citrus} posset",
+    slots: {
+      cream: requireMain("heavy-cream"),
+      citrus: requireMain("@sour-citrus"),
+      sugar: requireAccent("sugar"),
+    },
+    steps: [
+      "Bring {cream=125 ml} and {sugar=35 g} to the boil over a medium heat and bubble for 3 minutes, stirring.",
+      "Zest and squeeze {citrus=0.5}. Off the heat, stir in the zest and {=1.5 tbsp} of the juice.",
+      "Pour into small glasses and chill for 3 hours, until set.",
+    ],
+  },
+  {
+    id: "shortbread",
+    kind: "bake",
+    cuisine: "Scottish",
+    minutes: 35,
+    title: "Crumbly {butter} fingers",
+    slots: {
+      butter: requireMain("butter plant-butter"),
+      flour: requireMain("flour"),
+      sugar: requireAccent(SUGAR),
+    },
+    steps: [
+      `${LOW_OVEN} Beat {butter=50 g} with {sugar=25 g}, then work in {flour=75 g} and a pinch of salt.`,
+      "Pat out 1 cm thick on a lined tray, cut into fingers and prick with a fork.",
+      "Bake for 25 minutes, until pale gold. Cool on the tray.",
+    ],
+  },
+]);
