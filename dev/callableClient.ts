@@ -1,4 +1,6 @@
 /** A client of the emulated functions for scripts and tests. It uses the plain HTTP protocol. */
+import type { FailureReason } from "@/domain/wire";
+
 import { CLOCK_HEADER, EMULATOR_APP_CONFIG, getOrigin, PROJECT_ID } from "./endpoints";
 
 interface CallOptions {
@@ -10,10 +12,10 @@ interface CallOptions {
 interface CallableErrorBody {
   status: string;
   message: string;
-  details?: { reason: string };
+  details?: { reason: FailureReason };
 }
 
-export class CallableError extends Error {
+class CallableError extends Error {
   readonly status: string;
   readonly details: CallableErrorBody["details"];
 
@@ -49,6 +51,15 @@ export async function callFunction<Response>(
   );
   if (body.error) throw new CallableError(body.error);
   return body.result;
+}
+
+/** Awaits `call`, and rethrows any failure except one with `reason`. */
+export async function ignoreFailure(reason: FailureReason, call: Promise<unknown>): Promise<void> {
+  try {
+    await call;
+  } catch (error) {
+    if (!(error instanceof CallableError && error.details?.reason === reason)) throw error;
+  }
 }
 
 /** Creates an anonymous user in the Auth emulator. */

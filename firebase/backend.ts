@@ -50,19 +50,28 @@ export function createFirebaseBackend(options: FirebaseBackendOptions): Backend 
     return session;
   }
 
-  async function getCurrentSession(): Promise<Session> {
-    return getSession((await identities.read()).current);
+  async function assertCurrent(generation: number): Promise<void> {
+    if ((await identities.read()).current !== generation) throw new BackendError("network");
   }
 
-  async function call<Response>(name: string, request: object): Promise<Response> {
+  /** Signs in and runs `operation`. Its result is dropped if the identity is retired meanwhile. */
+  async function runSignedIn<Result>(
+    operation: (session: Session, uid: string) => Promise<Result>,
+  ): Promise<Result> {
     const deadline = performance.now() + CALL_TIMEOUT_MS;
     const { current } = await identities.read();
     const session = await getSession(current);
-    await session.signIn();
-    // After a slow sign-in, send nothing for a caller that timed out or an identity now retired.
+    const uid = await session.signIn();
+    // The caller has timed out, and a scan sent now would be charged without being seen.
     if (performance.now() >= deadline) throw new BackendError("timeout");
-    if ((await identities.read()).current !== current) throw new BackendError("network");
-    return session.call(name, request);
+    await assertCurrent(current);
+    const result = await operation(session, uid);
+    await assertCurrent(current);
+    return result;
+  }
+
+  function callFunction<Response>(name: string, request: object): Promise<Response> {
+    return withDeadline(runSignedIn((session) => session.callFunction(name, request)));
   }
 
   async function deleteIdentity(generation: number): Promise<void> {
@@ -81,11 +90,11 @@ export function createFirebaseBackend(options: FirebaseBackendOptions): Backend 
   let lastDeletion = Promise.resolve();
 
   return {
-    signIn: () => withDeadline(getCurrentSession().then((session) => session.signIn())),
-    analyzePhoto: (request) => withDeadline(call("analyzePhoto", request)),
-    generateRescue: (request) => withDeadline(call("generateRescue", request)),
-    generatePlan: (request) => withDeadline(call("generatePlan", request)),
-    syncEntitlement: () => withDeadline(call("syncEntitlement", {})),
+    signIn: () => withDeadline(runSignedIn(async (_session, uid) => uid)),
+    analyzePhoto: (request) => callFunction("analyzePhoto", request),
+    generateRescue: (request) => callFunction("generateRescue", request),
+    generatePlan: (request) => callFunction("generatePlan", request),
+    syncEntitlement: () => callFunction("syncEntitlement", {}),
     retireIdentity: () => withDeadline(identities.retireCurrent()),
     hasRetiredIdentities: async () => (await withDeadline(identities.read())).retired.length > 0,
     deleteRetiredIdentities() {

@@ -30,7 +30,7 @@ export interface SessionOptions {
 export interface Session {
   /** Resolves with the uid. Concurrent calls share one sign-in. */
   signIn(): Promise<string>;
-  call<Response>(name: string, request: object): Promise<Response>;
+  callFunction<Response>(name: string, request: object): Promise<Response>;
   /** Deletes the user's server data, if the user exists, and closes the session. */
   destroy(): Promise<void>;
 }
@@ -62,13 +62,13 @@ export async function openSession(appName: string, options: SessionOptions): Pro
     return user.uid;
   }
 
-  async function call<Response>(name: string, request: object): Promise<Response> {
+  async function callFunction<Response>(name: string, request: object): Promise<Response> {
     const callable = httpsCallable<object, Response>(functions, name, { timeout: CALL_TIMEOUT_MS });
     return (await callable(request)).data;
   }
 
   return {
-    call,
+    callFunction,
     signIn() {
       pendingSignIn ??= restoreOrCreateUser().finally(() => {
         pendingSignIn = null;
@@ -80,7 +80,7 @@ export async function openSession(appName: string, options: SessionOptions): Pro
       await Promise.allSettled([pendingSignIn]);
       await auth.authStateReady();
       if (auth.currentUser && !(await isUserDeleted(auth.currentUser))) {
-        await call("deleteMyData", {});
+        await callFunction("deleteMyData", {});
       }
       await auth.signOut();
       await deleteApp(app);

@@ -35,5 +35,7 @@ const callables = createFunctions({
 });
 
 export const analyzePhoto = withRequestClock(callables.analyzePhoto);
+export const generateRescue = withRequestClock(callables.generateRescue);
+export const generatePlan = withRequestClock(callables.generatePlan);
 export const syncEntitlement = withRequestClock(callables.syncEntitlement);
 export const deleteMyData = withRequestClock(callables.deleteMyData);

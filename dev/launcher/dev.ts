@@ -41,6 +41,7 @@ function printAppSummary(isLan: boolean): void {
   const phoneHint = isLan ? `open ${listPhoneUrls().join(" or ")}` : "run npm run dev -- --lan";
   console.log(`
 Crispling is ready: open http://localhost:${getPort("app")}
+  The first load compiles the app, which can take a minute.
   For a phone on this network, ${phoneHint}
   Press Ctrl-C to stop.
 `);
@@ -59,7 +60,7 @@ runLauncher(async () => {
   if (aiHost) selectConfiguredAi(aiHost);
   else selectStandInAi();
 
-  await startBackend(isLan ? ALL_INTERFACES : LOOPBACK_HOST);
+  await startBackend({ appHost: isLan ? ALL_INTERFACES : LOOPBACK_HOST, shouldWatch: true });
   printBackendSummary(aiHost);
   if (includesApp) {
     await startExpo();

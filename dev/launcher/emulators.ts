@@ -2,40 +2,22 @@ import { copyFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { stripVTControlCharacters } from "node:util";
 
-import { context } from "esbuild";
-
 import firebaseConfig from "@/firebase.json";
-import functionsManifest from "@/functions/package.json";
 
 import { getOrigin, getPort, LOOPBACK_HOST, PROJECT_ID, type Service } from "../endpoints";
-import { LaunchError } from "./lifecycle";
+import { bundleFunctions } from "./functionsBundle";
+import { exitWithError, LaunchError } from "./lifecycle";
 import { createOutputDirectory, createTempDirectoryVariables, ROOT_DIRECTORY } from "./paths";
 import { signalProcessGroup, startServerProcess } from "./processes";
 
 const READY_MESSAGE = "All emulators ready";
 
+/** The CLI prints this, but keeps running, when Firestore is killed by a signal. */
+const FIRESTORE_EXIT_MESSAGE = "Firestore Emulator has exited";
+
 /** The CLI's progress lines, its table of ports, and warnings that need no action. */
 const HIDDEN_LINE_PATTERN =
-  /^(i |✔|[┌│├└]|\s*$)|Emulator Hub|Emulator UI|Serving at port|reserved ports|Issues\? Report|MOTD|not currently authenticated|requested "node" version|request verification passed/;
-
-/** Bundles the dev entry point, and again whenever a source changes. The emulator reloads it. */
-async function watchFunctions(): Promise<void> {
-  const outputDirectory = createOutputDirectory("emulators/functions");
-  const manifest = { main: "index.js", dependencies: functionsManifest.dependencies };
-  await writeFile(path.join(outputDirectory, "package.json"), JSON.stringify(manifest));
-  const bundler = await context({
-    entryPoints: [path.join(ROOT_DIRECTORY, "dev/functions/index.ts")],
-    outdir: outputDirectory,
-    bundle: true,
-    platform: "node",
-    packages: "external",
-    logLevel: "warning",
-  });
-  await bundler.rebuild().catch(() => {
-    throw new LaunchError("The functions did not compile.");
-  });
-  await bundler.watch();
-}
+  /^(i |✔|[┌│├└]|\s*$)|Emulator Hub|Emulator UI|multiple instances|Serving at port|reserved ports|Issues\? Report|MOTD|not currently authenticated|requested "node" version|request verification passed/;
 
 /** Writes a Firebase project that runs the dev functions with the production rules. */
 async function writeProject(projectDirectory: string, appHost: string): Promise<void> {
@@ -53,6 +35,8 @@ async function writeProject(projectDirectory: string, appHost: string): Promise<
       eventarc: getAddress("eventarc"),
       tasks: getAddress("tasks"),
       ui: emulators.ui,
+      // The rules tests use a project of their own.
+      singleProjectMode: false,
     },
   };
   await writeFile(path.join(projectDirectory, "firebase.json"), JSON.stringify(config));
@@ -69,10 +53,20 @@ async function killFirestoreOnExit(): Promise<void> {
   process.once("exit", () => signalProcessGroup(firestore.pid, "SIGKILL"));
 }
 
-/** Starts the emulators. Auth and Functions, which the app calls, listen on `appHost`. */
-export async function startEmulators(appHost: string): Promise<void> {
+export interface BackendOptions {
+  /** Listen address of the services that the app calls. The others listen on loopback. */
+  appHost: string;
+  /** Whether to reload the functions when a source changes. */
+  shouldWatch: boolean;
+}
+
+export async function startEmulators({ appHost, shouldWatch }: BackendOptions): Promise<void> {
   const projectDirectory = createOutputDirectory("emulators");
-  await Promise.all([watchFunctions(), writeProject(projectDirectory, appHost)]);
+  const functionsDirectory = createOutputDirectory("emulators/functions");
+  await Promise.all([
+    bundleFunctions(functionsDirectory, shouldWatch),
+    writeProject(projectDirectory, appHost),
+  ]);
   const command = {
     name: "The Firebase emulators",
     executable: "firebase",
@@ -88,7 +82,8 @@ export async function startEmulators(appHost: string): Promise<void> {
   await new Promise<void>((resolve) => {
     startServerProcess(command, (line) => {
       if (line.includes(READY_MESSAGE)) resolve();
-      if (!HIDDEN_LINE_PATTERN.test(stripVTControlCharacters(line))) console.log(line);
+      else if (line.includes(FIRESTORE_EXIT_MESSAGE)) exitWithError(new LaunchError(line));
+      else if (!HIDDEN_LINE_PATTERN.test(stripVTControlCharacters(line))) console.log(line);
     });
   });
   await killFirestoreOnExit();

@@ -1,4 +1,4 @@
-import { getOrigin, SERVICES } from "../endpoints";
+import { getOrigin, LOOPBACK_HOST, SERVICES } from "../endpoints";
 import { selectStandInAi } from "./aiEnvironment";
 import { startBackend } from "./backend";
 import { serveWebBuild } from "./expo";
@@ -6,6 +6,8 @@ import { checkPrerequisites, findChromium } from "./prerequisites";
 
 /** Keeps the tests' ports apart from those of `npm run dev`. */
 const DEFAULT_PORT_OFFSET = "10000";
+
+const BACKEND_OPTIONS = { appHost: LOOPBACK_HOST, shouldWatch: false };
 
 /**
  * Starts the backend with the stand-in AI. With `includesBrowser`, also serves the web build and
@@ -15,9 +17,9 @@ export async function startTestEnvironment(options: { includesBrowser: boolean }
   process.env.EXPO_PUBLIC_PORT_OFFSET ??= DEFAULT_PORT_OFFSET;
   await checkPrerequisites(SERVICES);
   selectStandInAi();
-  if (!options.includesBrowser) return startBackend();
+  if (!options.includesBrowser) return startBackend(BACKEND_OPTIONS);
 
   process.env.CHROMIUM_PATH = findChromium();
   process.env.E2E_BASE_URL = getOrigin("app");
-  await Promise.all([startBackend(), serveWebBuild()]);
+  await Promise.all([startBackend(BACKEND_OPTIONS), serveWebBuild()]);
 }

@@ -2,10 +2,7 @@ import { HttpsError, onCall, type CallableOptions } from "firebase-functions/htt
 import * as logger from "firebase-functions/logger";
 
 import type { CallContext, Dependencies } from "./dependencies";
-import { refreshEntitlement } from "./entitlements/entitlements";
 import { toLogFields } from "./errors";
-import { analyzePhoto } from "./handlers/analyzePhoto";
-import { deleteMyData } from "./handlers/deleteMyData";
 
 const DEFAULT_OPTIONS: CallableOptions = {
   memory: "512MiB",
@@ -14,20 +11,36 @@ const DEFAULT_OPTIONS: CallableOptions = {
   timeoutSeconds: 30,
 };
 
-const AI_OPTIONS: CallableOptions = { secrets: ["AI_API_KEY"] };
+/** Planning is CPU-bound, so the calls on one instance wait for each other. */
+const PLAN_CONCURRENCY = 4;
 
-type Handler<Response> = (context: CallContext, data: unknown) => Promise<Response>;
+interface DeploymentOptions {
+  /** Names of the secrets that the dependencies read. */
+  secrets?: string[];
+  scanMinInstances?: CallableOptions["minInstances"];
+}
 
-/** Creates the callable functions. `scanOptions` overrides the options of `analyzePhoto`. */
+interface HandlerModule {
+  handleCall(context: CallContext, data: unknown): Promise<object>;
+}
+
+/** The callable encoder would send an undefined property as null, which the wire types exclude. */
+function omitUndefined(response: object): unknown {
+  return JSON.parse(JSON.stringify(response));
+}
+
 export function createFunctions(
   { getCurrentTime, ...services }: Dependencies,
-  scanOptions?: CallableOptions,
+  { secrets = [], scanMinInstances = 0 }: DeploymentOptions = {},
 ) {
-  function createCallable<Response>(handler: Handler<Response>, options?: CallableOptions) {
-    return onCall({ ...DEFAULT_OPTIONS, ...options }, async ({ auth, data }) => {
+  /** An instance serves one function, so its cold start loads only that function's handler. */
+  function createCallable(loadHandler: () => Promise<HandlerModule>, options?: CallableOptions) {
+    return onCall({ ...DEFAULT_OPTIONS, secrets, ...options }, async ({ auth, data }) => {
       if (!auth) throw new HttpsError("unauthenticated", "The request has no ID token.");
+      const { handleCall } = await loadHandler();
+      const context = { ...services, uid: auth.uid, now: getCurrentTime() };
       try {
-        return await handler({ ...services, uid: auth.uid, now: getCurrentTime() }, data);
+        return omitUndefined(await handleCall(context, data));
       } catch (error) {
         if (error instanceof HttpsError) throw error;
         // The framework would log an unhandled error's message, which may quote user data.
@@ -37,9 +50,17 @@ export function createFunctions(
     });
   }
 
+  const aiOptions = { secrets: [...secrets, "AI_API_KEY"] };
   return {
-    analyzePhoto: createCallable(analyzePhoto, { ...AI_OPTIONS, ...scanOptions }),
-    syncEntitlement: createCallable(refreshEntitlement),
-    deleteMyData: createCallable(deleteMyData),
+    analyzePhoto: createCallable(() => import("./handlers/analyzePhoto"), {
+      ...aiOptions,
+      minInstances: scanMinInstances,
+    }),
+    generateRescue: createCallable(() => import("./handlers/generateRescue"), aiOptions),
+    generatePlan: createCallable(() => import("./handlers/generatePlan"), {
+      concurrency: PLAN_CONCURRENCY,
+    }),
+    syncEntitlement: createCallable(() => import("./handlers/syncEntitlement")),
+    deleteMyData: createCallable(() => import("./handlers/deleteMyData")),
   };
 }

@@ -44,6 +44,8 @@ export function toLogFields(error: unknown): object {
   const messageIndex = stack.indexOf(message);
   return {
     errorType: error.constructor.name,
+    // Firestore's errors have a numeric gRPC code, and the AI client's an HTTP status.
+    code: "code" in error && typeof error.code === "number" ? error.code : undefined,
     status: "status" in error ? error.status : undefined,
     frames: messageIndex < 0 ? undefined : stack.slice(messageIndex + message.length).trim(),
   };

@@ -3,12 +3,10 @@ import { defineInt } from "firebase-functions/params";
 
 import { createFunctions } from "./createFunctions";
 
-const minInstances = defineInt("SCAN_MIN_INSTANCES", {
+const scanMinInstances = defineInt("SCAN_MIN_INSTANCES", {
   default: 0,
   description: "Instances of analyzePhoto to keep warm. Idle instances are billed.",
 });
 
-export const { analyzePhoto, syncEntitlement, deleteMyData } = createFunctions(
-  { getCurrentTime: () => new Date() },
-  { minInstances },
-);
+export const { analyzePhoto, generateRescue, generatePlan, syncEntitlement, deleteMyData } =
+  createFunctions({ getCurrentTime: () => new Date() }, { scanMinInstances });

@@ -1,6 +1,8 @@
 import * as logger from "firebase-functions/logger";
 import { number, object, string, ValidationError, type InferType } from "yup";
 
+import { createFailure } from "../errors";
+
 const settingsSchema = object({
   AI_BASE_URL: string()
     .required()
@@ -20,9 +22,9 @@ export type AiSettings = InferType<typeof settingsSchema>;
 
 /**
  * Reads the AI settings from the environment, where a blank value counts as unset. If any is
- * missing or invalid, logs their names and returns null. Secrets are readable only in a handler.
+ * missing or invalid, logs their names and throws. Secrets are readable only in a handler.
  */
-export function readAiSettings(): AiSettings | null {
+export function readAiSettings(): AiSettings {
   const names = Object.keys(settingsSchema.fields);
   const entries = names.map((name) => [name, process.env[name]?.trim() || undefined]);
   try {
@@ -30,7 +32,8 @@ export function readAiSettings(): AiSettings | null {
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
     const invalidNames = error.inner.map(({ path }) => path).join(", ");
-    logger.error(`AI settings are missing or invalid: ${invalidNames}`);
-    return null;
+    const message = `AI settings are missing or invalid: ${invalidNames}`;
+    logger.error(message);
+    throw createFailure("unreadable", message);
   }
 }

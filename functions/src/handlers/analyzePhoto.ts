@@ -13,7 +13,7 @@ import { admitScan, chargeScan } from "../usage/usage";
 import { getScansLeft } from "../usage/usageRules";
 import { toUtcDate } from "../usage/utcDate";
 
-export async function analyzePhoto(
+export async function handleCall(
   context: CallContext,
   data: unknown,
 ): Promise<AnalyzePhotoResponse> {
@@ -24,7 +24,6 @@ export async function analyzePhoto(
     throw createFailure("invalid", `today=${request.today} is over a day from ${serverDate}`);
   }
   const settings = readAiSettings();
-  if (!settings) throw createFailure("unreadable", "The AI service is not configured.");
 
   const scan = { request, isPro: await isSubscriber(context) };
   const admittedUsage = await admitScan(context, settings.AI_DAILY_CALL_LIMIT, scan);

@@ -1,0 +1,1 @@
+export { refreshEntitlement as handleCall } from "../entitlements/entitlements";
