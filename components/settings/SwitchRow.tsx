@@ -1,0 +1,48 @@
+import { StyleSheet, Switch, View } from "react-native";
+
+import type { IconName } from "@/components/ui/Icon";
+import { MenuRow } from "@/components/ui/MenuRow";
+import { Row } from "@/components/ui/Row";
+import { useColors } from "@/context/ColorsContext";
+import { spacing } from "@/styles/metrics";
+
+interface SwitchRowProps {
+  icon: IconName;
+  label: string;
+  description: string;
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+}
+
+export function SwitchRow({ icon, label, description, isOn, onChange }: SwitchRowProps) {
+  const colors = useColors();
+  return (
+    <Row>
+      {/* The label enlarges the touch target; assistive technology uses the switch itself. */}
+      <View aria-hidden style={styles.label}>
+        <MenuRow
+          icon={icon}
+          label={label}
+          description={description}
+          tabIndex={-1}
+          onPress={() => onChange(!isOn)}
+        />
+      </View>
+      <Switch
+        accessibilityLabel={label}
+        accessibilityHint={description}
+        value={isOn}
+        trackColor={{ false: colors.outline, true: colors.success }}
+        thumbColor={colors.onBrand}
+        ios_backgroundColor={colors.outline}
+        onValueChange={onChange}
+        style={styles.switch}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flex: 1, paddingVertical: spacing.xs },
+  switch: { alignSelf: "center" },
+});
