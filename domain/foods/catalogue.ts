@@ -1,50 +1,43 @@
+/** Access to the foods. Home looks up a few at launch, so each is created on first use. */
+import { createFood } from "./createFood";
 import { FOOD_GROUPS } from "./data";
-import { isFreezerRefusal } from "./data/freezerRefusals";
-import type { FoodGroup, FoodRow } from "./data/types";
+import { createLazy, createLazyMap } from "./lazy";
 import type { Food } from "./types";
 import { foldText } from "./words";
 
-function parseVarieties(names: string): string[][] {
-  if (!names.includes(";")) return [];
-  const varietyList = names.slice(names.indexOf(":") + 1).trim();
-  return varietyList.split("; ").map((synonyms) => synonyms.split(", "));
-}
-
-function createFood([names, rowTraits]: FoodRow, defaults: FoodGroup["defaults"]): Food {
-  const [name = "", ...aliases] = names.split(/[,;:] /);
-  const { days: sourcedDays, ...traits } = { ...defaults, ...rowTraits };
-  const days = { ...sourcedDays, ...sourcedDays?.own };
-  // There is no freezer location, so frozen food in the fridge is in its freezer compartment.
-  const fridge = traits.form === "frozen" ? days.frozen : (days.fridge ?? days.room);
-  return {
-    id: foldText(name).replace(/ /g, "-"),
-    name,
-    aliases,
-    varieties: parseVarieties(names),
-    form: "fresh",
-    diet: "vegan",
-    allergens: [],
-    familyIds: [],
-    ingredientIds: [],
-    isGeneric: false,
-    hasUnknownIngredients: false,
-    shelfDays: days.room ? { fridge, pantry: days.room, counter: days.room } : { fridge },
-    openedDays: days.opened,
-    frozenDays: isFreezerRefusal(traits.freezing) ? undefined : days.frozen,
-    usdaId: days.usdaId,
-    ...traits,
-  };
-}
-
-export const FOODS: readonly Food[] = FOOD_GROUPS.flatMap(({ defaults, rows }) =>
-  rows.map((row) => createFood(row, defaults)),
+const getEntries = createLazy(() =>
+  FOOD_GROUPS.flatMap(({ defaults, rows }) =>
+    rows.map((row) => ({
+      /** The row's folded names, each preceded by a comma. */
+      names: `,${foldText(row[0]).replace(/[,;:] /g, ",")}`,
+      getFood: createLazy(() => createFood(row, defaults)),
+    })),
+  ),
 );
 
-const foodsById = new Map(FOODS.map((food) => [food.id, food]));
+export const listFoods = createLazy<readonly Food[]>(() =>
+  getEntries().map((entry) => entry.getFood()),
+);
 
-export function getFood(id: string): Food | undefined {
-  return foodsById.get(id);
+/** Returns the foods with a name or alias whose folded text starts with `prefix`. */
+export function listFoodsByPrefix(prefix: string): Food[] {
+  const searchText = `,${prefix}`;
+  return getEntries()
+    .filter((entry) => entry.names.includes(searchText))
+    .map((entry) => entry.getFood());
 }
+
+/** Returns every name and alias, folded and comma-separated. */
+export const getCatalogueText = createLazy(() =>
+  getEntries()
+    .map((entry) => entry.names)
+    .join(""),
+);
+
+export const getFood = createLazyMap((id: string): Food | undefined => {
+  const [firstWord = ""] = id.split("-");
+  return listFoodsByPrefix(firstWord).find((food) => food.id === id);
+});
 
 export function getFoods(ids: readonly string[]): Food[] {
   return ids.flatMap((id) => getFood(id) ?? []);

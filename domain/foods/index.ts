@@ -1,4 +1,7 @@
-export { FOODS, getFood, isKindOf } from "./catalogue";
+import { listFoods } from "./catalogue";
+
+export const FOODS = listFoods();
+export { getFood, isKindOf, listFoods } from "./catalogue";
 export { findFood, findItemFood, getItemEmoji } from "./findFood";
 export { getFreezerAdvice, type FreezerAdvice } from "./freezer";
 export { findFoodMentions } from "./mentions";

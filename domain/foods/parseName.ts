@@ -23,9 +23,6 @@ const MAX_CACHED_NAMES = 10_000;
 /** Products whose flavour is often typed last: "Yogurt strawberry". */
 const FLAVORED_PRODUCT_IDS = ["yogurt", "ice-cream", "jam", "drinks", "plant-milk"];
 
-/** Descriptions that only a tinned food has: "Peaches in syrup". */
-const CANNING_LIQUID = /^in (\w+ )?(brine|syrup)$/;
-
 export interface ParsedName {
   food?: Food;
   /** The phrase that names the food, before another word made it a compound or a variant. */
@@ -77,6 +74,12 @@ function selectHead(
   return isTrailingFlavor ? { head: previous, modifier: last } : { head: last, modifier: previous };
 }
 
+/** Returns the variant markers that a description implies: "Peaches in syrup" are canned. */
+function listPackagingMarkers(description: string): string[] {
+  if (/^in (\w+ )?(brine|syrup|can)$/.test(description)) return ["canned"];
+  return /^in (\w+ )?(jar|vinegar)$/.test(description) ? ["jarred"] : [];
+}
+
 function resolveFood(name: ParsedName): Pick<ParsedName, "food" | "head"> | undefined {
   const subject = getSubject(name);
   const description = name.words.slice(subject.length);
@@ -95,7 +98,7 @@ function resolveFood(name: ParsedName): Pick<ParsedName, "food" | "head"> | unde
   const namingPhrases = subjectPhrases.filter((phrase) => !isWeakHead(phrase.text));
   const listModifiers = (start: number) =>
     subject.filter((_, index) => index >= start && !isInPhrase(index, namingPhrases));
-  const modifiers = CANNING_LIQUID.test(description.join(" ")) ? ["canned"] : listModifiers(0);
+  const modifiers = [...listModifiers(0), ...listPackagingMarkers(description.join(" "))];
   const localStart = modifier && !isKindOf(modifier.food, baseFood.id) ? modifier.end : 0;
   return { food: applyVariant(baseFood, modifiers, listModifiers(localStart)), head };
 }

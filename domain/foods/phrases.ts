@@ -1,10 +1,11 @@
 /** Index of every catalogue name and alias, by normalised words. */
-import { FOODS } from "./catalogue";
-import { createLazy } from "./lazy";
+import { listFoodsByPrefix } from "./catalogue";
+import { createLazyMap } from "./lazy";
 import type { Food } from "./types";
-import { toWords } from "./words";
+import { foldText, toWords } from "./words";
 
 const MAX_PHRASE_WORDS = 4;
+const SHARD_PREFIX = /^[a-z]{1,3}/;
 
 interface PhraseEntry {
   food: Food;
@@ -19,23 +20,40 @@ export interface Phrase extends PhraseEntry {
   end: number;
 }
 
-export const getPhraseIndex = createLazy(() => {
-  const index = new Map<string, PhraseEntry>();
-  for (const food of FOODS) {
+/** Normalising every name takes tens of milliseconds, so the index is built a shard at a time. */
+const getShard = createLazyMap((prefix: string) => {
+  const shard = new Map<string, PhraseEntry>();
+  for (const food of listFoodsByPrefix(prefix)) {
     for (const name of [food.name, ...food.aliases]) {
+      if (!foldText(name).startsWith(prefix)) continue;
       const varietyIndex = food.varieties.findIndex((synonyms) => synonyms.includes(name));
-      index.set(toWords(name).join(" "), { food, varietyIndex });
+      shard.set(toWords(name).join(" "), { food, varietyIndex });
     }
   }
-  return index;
+  return shard;
 });
+
+function findShard(text: string): ReadonlyMap<string, PhraseEntry> | undefined {
+  const prefix = SHARD_PREFIX.exec(text)?.[0];
+  return prefix ? getShard(prefix) : undefined;
+}
+
+/** `text` is normalised words joined by spaces. */
+export function findPhraseEntry(text: string): PhraseEntry | undefined {
+  return findShard(text)?.get(text);
+}
+
+/** Returns the phrases that begin with the same letters as `word`. */
+export function listNeighborPhrases(word: string): string[] {
+  return [...(findShard(word)?.keys() ?? [])];
+}
 
 type FoodFilter = (food: Food) => boolean;
 
 function findPhraseEndingAt(words: readonly string[], end: number, accepts: FoodFilter) {
   for (let start = Math.max(0, end - MAX_PHRASE_WORDS); start < end; start++) {
     const text = words.slice(start, end).join(" ");
-    const entry = getPhraseIndex().get(text);
+    const entry = findPhraseEntry(text);
     if (entry && accepts(entry.food)) return { ...entry, text, start, end };
   }
   return undefined;

@@ -1,34 +1,40 @@
 /** Corrects typing slips in food words. */
-import { createLazy } from "./lazy";
-import { getPhraseIndex } from "./phrases";
+import { getCatalogueText } from "./catalogue";
+import { createLazyMap } from "./lazy";
+import { findPhraseEntry, listNeighborPhrases } from "./phrases";
 import { isVariantWord } from "./variants";
 import { isNeutralWord, isNonFoodWord } from "./vocabulary";
+import { toWords } from "./words";
 
 const MIN_TRANSPOSITION_LENGTH = 4;
 /** Shorter words are too often one edit from another real word: "beach", "batter". */
 const MIN_OMISSION_LENGTH = 6;
 const MIN_SUBSTITUTION_LENGTH = 7;
+const MIN_SOUND_MATCH_LENGTH = 5;
+/** The first vowel tells words apart ("bitter", "butter"), so the first letters must agree. */
+const EXACT_SOUND_LENGTH = 3;
 
 /** Joining shorter words would turn "200 g in oil" into gin. */
 const MIN_JOINED_PART_LENGTH = 3;
 
-const getCatalogueWords = createLazy(
-  () => new Set([...getPhraseIndex().keys()].join(" ").split(" ")),
-);
-
-/** Catalogue words and phrases by first letter. An omitted space is one edit: "creamcheese". */
-const getCandidatesByInitial = createLazy(() => {
-  const candidatesByInitial = new Map<string, string[]>();
-  for (const candidate of new Set([...getCatalogueWords(), ...getPhraseIndex().keys()])) {
-    const candidates = candidatesByInitial.get(candidate.charAt(0)) ?? [];
-    candidates.push(candidate);
-    candidatesByInitial.set(candidate.charAt(0), candidates);
-  }
-  return candidatesByInitial;
+/** Returns the normalised words of the catalogue that start with the letter `initial`. */
+const getCatalogueWords = createLazyMap((initial: string) => {
+  if (!/[a-z]/.test(initial)) return new Set<string>();
+  const spellings = new Set(getCatalogueText().match(new RegExp(`\\b${initial}[a-z]*`, "g")));
+  return new Set(toWords([...spellings].join(" ")));
 });
 
-function collapseDoubleLetters(word: string): string {
-  return word.replace(/(.)\1/g, "$1");
+function isCatalogueWord(word: string): boolean {
+  return getCatalogueWords(word.charAt(0)).has(word);
+}
+
+/** Reduces `word` to its sound: a doubled letter counts once, and later vowels are all alike. */
+function toSoundKey(word: string): string {
+  const collapsed = word.replace(/([^aeiou])\1/g, "$1");
+  return (
+    collapsed.slice(0, EXACT_SOUND_LENGTH) +
+    collapsed.slice(EXACT_SOUND_LENGTH).replace(/[aeiou]+(?=[^aeiou])/g, "a")
+  );
 }
 
 function isOneEditApart(typed: string, expected: string): boolean {
@@ -48,21 +54,18 @@ function isMisspelling(typed: string, expected: string): boolean {
   if (Math.abs(typed.length - expected.length) > 2) return false;
   return (
     isOneEditApart(typed, expected) ||
-    (expected.length >= MIN_SUBSTITUTION_LENGTH &&
+    (expected.length >= MIN_SOUND_MATCH_LENGTH &&
       typed.at(-1) === expected.at(-1) &&
-      collapseDoubleLetters(typed) === collapseDoubleLetters(expected))
+      toSoundKey(typed) === toSoundKey(expected))
   );
 }
 
 function correctWord(word: string): string[] {
-  if (
-    getCatalogueWords().has(word) ||
-    isNeutralWord(word) ||
-    isVariantWord(word) ||
-    isNonFoodWord(word)
-  )
+  if (isNeutralWord(word) || isCatalogueWord(word) || isVariantWord(word) || isNonFoodWord(word))
     return [word];
-  const candidates = getCandidatesByInitial().get(word.charAt(0)) ?? [];
+  // Phrases are candidates too, since an omitted space is one edit: "creamcheese".
+  const phrases = listNeighborPhrases(word).filter((phrase) => phrase.includes(" "));
+  const candidates = [...getCatalogueWords(word.charAt(0)), ...phrases];
   const [correction, ...others] = candidates.filter((expected) => isMisspelling(word, expected));
   return correction && others.length === 0 ? correction.split(" ") : [word];
 }
@@ -74,8 +77,8 @@ export function correctSpelling(words: readonly string[]): string[] {
     const previous = joinedWords.at(-1) ?? "";
     const isSplitWord =
       Math.min(previous.length, word.length) >= MIN_JOINED_PART_LENGTH &&
-      getCatalogueWords().has(previous + word) &&
-      !getPhraseIndex().has(`${previous} ${word}`);
+      isCatalogueWord(previous + word) &&
+      !findPhraseEntry(`${previous} ${word}`);
     if (isSplitWord) joinedWords.pop();
     joinedWords.push(isSplitWord ? previous + word : word);
   }

@@ -1,4 +1,4 @@
-import { FOODS } from "./catalogue";
+import { listFoods } from "./catalogue";
 import { COMMON_FOOD_IDS } from "./data/commonFoods";
 import { createLazy } from "./lazy";
 import type { Food } from "./types";
@@ -32,7 +32,7 @@ function toSearchText(text: string): string {
 }
 
 const getSearchEntries = createLazy(() =>
-  FOODS.flatMap((food): SearchEntry[] => {
+  listFoods().flatMap((food): SearchEntry[] => {
     const commonIndex = COMMON_FOOD_IDS.indexOf(food.id);
     const foodRank = commonIndex === -1 ? UNCOMMON_RANK : commonIndex;
     return [food.name, ...food.aliases].map((name, index) => ({

@@ -1,6 +1,7 @@
 /** Resolves words that change a food into another: cooked, tinned, dried, frozen, vegan. */
 import { getFood, isKindOf, isMeatOrFish, listLineage } from "./catalogue";
-import { getPhraseIndex } from "./phrases";
+import { createLazyMap } from "./lazy";
+import { findPhraseEntry } from "./phrases";
 import type { Food } from "./types";
 import { isRawWord, isThawedWord } from "./vocabulary";
 import { createWordTest, toWords } from "./words";
@@ -46,7 +47,11 @@ const VARIANT_RULES: VariantRule[] = [
     isLocal: true,
     isNegation: isRawWord,
   },
-  { isMarker: createWordTest("jarred jar"), prefixes: ["jarred", "pickled"] },
+  {
+    isMarker: createWordTest("jarred jar"),
+    prefixes: ["jarred", "pickled"],
+    isNegation: createWordTest("fresh raw"),
+  },
   { isMarker: createWordTest("deli"), prefixes: ["deli"] },
   { isMarker: createWordTest("cured"), prefixes: ["cured"], isLocal: true },
   { isMarker: createWordTest("smoked"), prefixes: ["smoked"], isLocal: true },
@@ -54,6 +59,10 @@ const VARIANT_RULES: VariantRule[] = [
   { isMarker: createWordTest("ground minced mince"), prefixes: ["ground"] },
   { isMarker: createWordTest("fresh raw"), prefixes: ["fresh"] },
 ];
+
+const listNormalizedNames = createLazyMap((food: Food) =>
+  [food.name, ...food.aliases].map((name) => toWords(name).join(" ")),
+);
 
 export function isVariantWord(word: string): boolean {
   return VARIANT_RULES.some((rule) => rule.isMarker(word));
@@ -65,9 +74,9 @@ export function isVariantWord(word: string): boolean {
  */
 export function findVariant(food: Food, prefixes: readonly string[]): Food | undefined {
   for (const member of listLineage(food)) {
-    const names = [member.name, ...member.aliases].map((name) => toWords(name).join(" "));
+    const names = listNormalizedNames(member);
     const variant = prefixes
-      .flatMap((prefix) => names.map((name) => getPhraseIndex().get(`${prefix} ${name}`)?.food))
+      .flatMap((prefix) => names.map((name) => findPhraseEntry(`${prefix} ${name}`)?.food))
       .find(Boolean);
     if (variant) return isKindOf(food, variant.id) ? food : variant;
   }

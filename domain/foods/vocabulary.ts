@@ -17,7 +17,8 @@ const PARTS = `
   ball bar baton block bulb bunch chop chunk clove crown crumbled cube cut cutlet ear fillet flake
   floret head heart leaf link log piece ring round root slab slice spear sprig stalk stem stick
   strip tail tip wedge wheel breast thigh leg loin shank shoulder joint sheet kernel segment
-  cluster part pod cap top end skin bone shell pearl shaving crumble triangle product blend medley`;
+  cluster part pod cap top end skin bone shell pearl shaving crumble triangle product blend medley
+  square rind escalope medallion tender drum flesh`;
 
 const QUALITIES = `
   organic bio fresh ripe unripe overripe old new open opened unopened used large small medium big
@@ -28,7 +29,8 @@ const QUALITIES = `
   seedless boneless skinless raw uncooked thawed defrosted lean light lite low full reduced fat
   nonfat lowfat skim skimmed semi salted unsalted sweetened unsweetened smoked unsmoked mild mature
   sharp aged strong firm soft smooth crunchy creamy thick thin spicy virgin flavor flavored diet
-  zero decaf barista spreadable wilted bruised moldy mouldy stale marinated seasoned unwaxed`;
+  zero decaf barista spreadable wilted bruised moldy mouldy stale marinated seasoned unwaxed
+  shelled bulk cold fully`;
 
 const BRANDS = `
   aldi arla asda barilla coop costco danone dannon dole heinz kelloggs kikkoman kirkland knorr kraft

@@ -1,5 +1,5 @@
 /** Restores the spoken order of a name that was typed in shopping-list order. */
-import { getPhraseIndex } from "./phrases";
+import { findPhraseEntry } from "./phrases";
 import { correctSpelling } from "./spelling";
 import { isNeutralWord, isPreposition } from "./vocabulary";
 import { toWords } from "./words";
@@ -7,7 +7,7 @@ import { toWords } from "./words";
 const CLAUSE_SEPARATORS = /[()[\],;:–—]| - /;
 
 function isCataloguePhrase(words: readonly string[]): boolean {
-  return getPhraseIndex().has(words.join(" "));
+  return findPhraseEntry(words.join(" ")) !== undefined;
 }
 
 function attachQualifier(words: string[], qualifier: string[]): string[] {

@@ -27,6 +27,7 @@ const CANONICAL_WORDS = new Map(
     choc: "chocolate",
     chkn: "chicken",
     chx: "chicken",
+    dbl: "double",
     filet: "fillet",
     flavour: "flavor",
     flavoured: "flavored",

@@ -54,7 +54,10 @@ export const BAKERY: FoodGroup[] = [
     rows: [
       ["Bread rolls, rolls, buns, dinner rolls, baps, sandwich thins", { familyIds: ["bread"] }],
       ["Burger buns, hamburger buns, brioche buns", { emoji: "🍔", familyIds: ["bread-rolls"] }],
-      ["Hot dog buns, hot dog rolls, finger rolls", { emoji: "🌭", familyIds: ["bread-rolls"] }],
+      [
+        "Hot dog buns, hot dog rolls, finger rolls, hotdog buns, hotdog rolls",
+        { emoji: "🌭", familyIds: ["bread-rolls"] },
+      ],
       ["Bagels", { emoji: "🥯", diet: "vegan", allergens: ["gluten", "sesame"] }],
       ["English muffins", { emoji: "🍞", allergens: ["gluten", "milk", "soy"] }],
       [

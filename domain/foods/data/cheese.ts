@@ -22,7 +22,7 @@ export const CHEESE: FoodGroup[] = [
         },
       ],
       ["Cheddar, cathedral city; red leicester; double gloucester; wensleydale; cheshire"],
-      ["Swiss cheese, emmental, emmentaler, jarlsberg"],
+      ["Swiss cheese, emmental, emmentaler, jarlsberg, swiss"],
       ["Gruyère; comte; raclette; fontina", { diet: "omnivore" }],
       ["Gouda; edam; havarti; maasdam"],
       ["Monterey Jack, pepper jack, colby, colby jack, jack cheese, muenster"],

@@ -16,7 +16,7 @@ export const DAIRY: FoodGroup[] = [
       ["Milk, cows milk, dairy milk", { familyIds: [] }],
       ["Whole milk, full fat milk, full cream milk"],
       [
-        "Low-fat milk, semi-skimmed milk, semi-skimmed, reduced fat milk, lowfat milk, half fat milk",
+        "Low-fat milk, semi-skimmed milk, semi-skimmed, reduced fat milk, lowfat milk, half fat milk, semi skim, semi skim milk",
       ],
       ["Skim milk, skimmed milk, nonfat milk, fat free milk"],
       ["Lactose-free milk, lactaid"],

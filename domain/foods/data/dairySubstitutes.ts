@@ -42,7 +42,7 @@ export const DAIRY_SUBSTITUTES: FoodGroup[] = [
         { allergens: ["soy"], days: { usdaId: 421, opened: 7, own: { fridge: 7, room: 90 } } },
       ],
       [
-        "Rice milk, rice drink",
+        "Rice milk, rice drink; horchata",
         { ingredientIds: ["rice"], days: { usdaId: 428, opened: 7, own: { fridge: 7, room: 90 } } },
       ],
       [

@@ -15,10 +15,13 @@ export const FRUIT: FoodGroup[] = [
         { familyIds: [], isGeneric: true, days: { fridge: 5, room: 3, frozen: 60 } },
       ],
       [
-        "Apples: granny smith, green apples, bramley, cooking apples; red apples, pink lady, gala, honeycrisp, braeburn; golden delicious",
+        "Apples, fuji apples: granny smith, green apples, bramley, cooking apples; red apples, pink lady, gala, honeycrisp, braeburn; golden delicious",
         { days: { usdaId: 248, fridge: 28, room: 21, frozen: 240 } },
       ],
-      ["Pears", { emoji: "🍐", days: { usdaId: 266, fridge: 3, frozen: 60, own: { room: 3 } } }],
+      [
+        "Pears, bartlett, anjou, bosc",
+        { emoji: "🍐", days: { usdaId: 266, fridge: 3, frozen: 60, own: { room: 3 } } },
+      ],
       ["Persimmons, sharon fruit, kaki", { emoji: "🍊", days: { fridge: 7, room: 3, frozen: 90 } }],
     ],
   },
@@ -99,7 +102,7 @@ export const FRUIT: FoodGroup[] = [
     rows: [
       ["Peaches, stone fruit, donut peach"],
       ["Nectarines"],
-      ["Plums, greengages, damsons", { pieceGrams: 60 }],
+      ["Plums, greengages, damsons, pluots", { pieceGrams: 60 }],
       [
         "Apricots",
         { pieceGrams: 40, days: { usdaId: 249, fridge: 2, own: { room: 2, frozen: 60 } } },

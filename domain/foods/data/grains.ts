@@ -59,7 +59,7 @@ export const GRAINS: FoodGroup[] = [
         { diet: "omnivore", ingredientIds: ["pasta", "cheese", "pork"] },
       ],
       ["Ravioli", { diet: "omnivore", ingredientIds: ["pasta", "cheese", "beef"] }],
-      ["Gnocchi", { ingredientIds: ["potatoes"] }],
+      ["Gnocchi; spätzle, spaetzle", { ingredientIds: ["potatoes"] }],
       [
         "Korean rice cakes, tteok, tteokbokki, tteokbokki rice cakes",
         { role: "none", emoji: "🍡", allergens: ["gluten"], ingredientIds: ["rice"] },

@@ -44,7 +44,7 @@ export const GREENS: FoodGroup[] = [
     },
     rows: [
       [
-        "Salad greens, salad, salad leaves, mixed greens, mixed leaves, spring mix, salad mix, mesclun",
+        "Salad greens, salad, salad leaves, mixed greens, mixed leaves, spring mix, salad mix, mesclun, salad kit",
         { emoji: "🥗", familyIds: ["leafy-greens"], days: { usdaId: 415, fridge: 3, opened: 2 } },
       ],
       [

@@ -162,7 +162,7 @@ export const MEALS: FoodGroup[] = [
       ],
       ["Bolognese sauce, bolognese, ragu, meat sauce", { emoji: "🍝", freezing: "liquid" }],
       ["Noodle dish, chow mein, lo mein, pad thai, yakisoba, japchae", { emoji: "🍜" }],
-      ["Stir-fry, stirfry, orange chicken, sweet and sour chicken, kung pao chicken"],
+      ["Stir-fry, stirfry, orange chicken, sweet and sour chicken, kung pao chicken, bulgogi"],
       [
         "Rice dish: fried rice; risotto; biryani; paella; pilaf, pilau; jambalaya; congee; jollof; rice balls, arancini",
         {
@@ -196,7 +196,7 @@ export const MEALS: FoodGroup[] = [
         { emoji: "🥧", allergens: ["gluten"], freezing: "baked-meal" },
       ],
       [
-        "Dumplings, gyoza, potstickers, pierogi, wontons, dim sum; bao, pork buns; spring rolls, egg rolls",
+        "Dumplings, gyoza, potstickers, pierogi, wontons, dim sum, steamed buns; bao, pork buns; spring rolls, egg rolls",
         { emoji: "🥟", allergens: ["gluten"], freezing: "baked-meal" },
       ],
       [
@@ -216,6 +216,10 @@ export const MEALS: FoodGroup[] = [
           freezing: "baked-meal",
           days: { usdaId: 136, fridge: 3, frozen: 120 },
         },
+      ],
+      [
+        "Chicken satay, beef satay, pork satay",
+        { emoji: "🍢", allergens: ["peanut", "soy", "gluten"] },
       ],
       [
         "Fries, french fries, potato wedges, fish and chips",

@@ -25,7 +25,7 @@ export const PULSES: FoodGroup[] = [
         },
       ],
       [
-        "Quorn, vegetarian meat, veggie burgers, bean burgers, veggie sausages, veggie mince, veggie bacon, veggie nuggets, veggie meatballs, veggie patties",
+        "Quorn, vegetarian meat, veggie burgers, bean burgers, veggie sausages, veggie mince, veggie bacon, veggie nuggets, veggie meatballs, veggie patties, veggie burger patties",
         {
           emoji: "🌱",
           diet: "vegetarian",

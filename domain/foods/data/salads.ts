@@ -44,7 +44,7 @@ export const SALADS: FoodGroup[] = [
         { allergens: ["egg"], days: { usdaId: 418, fridge: 3 } },
       ],
       [
-        "Tuna salad, tuna mayo, seafood salad, prawn cocktail, shrimp cocktail",
+        "Tuna salad, tuna mayo, seafood salad, prawn cocktail, shrimp cocktail, seafood cocktail",
         { diet: "pescatarian", allergens: ["fish", "egg"], days: { usdaId: 417, fridge: 3 } },
       ],
     ],

@@ -71,6 +71,16 @@ export const SAUCES: FoodGroup[] = [
         },
       ],
       [
+        "Chimichurri",
+        {
+          emoji: "🌿",
+          ingredientIds: ["parsley", "garlic"],
+          freezing: "cubes",
+          packGrams: 180,
+          days: { fridge: 7, opened: 5, frozen: 90 },
+        },
+      ],
+      [
         "Curry paste, thai curry paste, tikka paste, laksa paste",
         {
           emoji: "🍛",
@@ -134,7 +144,7 @@ export const SAUCES: FoodGroup[] = [
         },
       ],
       [
-        "Peanut sauce, satay sauce",
+        "Peanut sauce, satay sauce, satay",
         {
           emoji: "🥜",
           diet: "pescatarian",

@@ -138,11 +138,11 @@ export const SEAFOOD: FoodGroup[] = [
         },
       ],
       [
-        "Smoked fish, smoked mackerel, smoked trout, kippers",
+        "Smoked fish, smoked mackerel, smoked trout, kippers, peppered mackerel",
         { ingredientIds: ["fish"], days: { fridge: 7, opened: 3, frozen: 60 } },
       ],
       [
-        "Cooked fish",
+        "Cooked fish, gefilte fish",
         {
           risk: "leftovers",
           familyIds: ["leftovers"],

@@ -74,7 +74,7 @@ export const SNACKS: FoodGroup[] = [
     },
     rows: [
       [
-        "Crackers, saltines, crispbread, oatcakes, breadsticks, bread sticks, water biscuits, ritz",
+        "Crackers, saltines, crispbread, oatcakes, breadsticks, bread sticks, water biscuits, ritz, matzo",
         {
           emoji: "🍘",
           allergens: ["gluten", "milk", "sesame", "soy"],

@@ -87,6 +87,16 @@ export const SPREADS: FoodGroup[] = [
         },
       ],
       [
+        "Ajvar; muhammara; romesco",
+        {
+          emoji: "🌶️",
+          allergens: ["tree-nut", "gluten"],
+          ingredientIds: ["bell-peppers", "garlic"],
+          usualLocation: "fridge",
+          days: { fridge: 14, room: 180, opened: 7 },
+        },
+      ],
+      [
         "Taramasalata",
         {
           diet: "pescatarian",
@@ -168,6 +178,7 @@ export const SPREADS: FoodGroup[] = [
           days: { room: 180, opened: 21 },
         },
       ],
+      ["Red bean paste", { ingredientIds: ["beans"], days: { fridge: 7, room: 180, opened: 5 } }],
       [
         "Cookie butter, biscoff spread, speculoos spread",
         { emoji: "🍪", allergens: ["gluten", "soy"], days: { room: 180, opened: 60 } },

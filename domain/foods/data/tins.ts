@@ -115,7 +115,7 @@ export const TINS: FoodGroup[] = [
     rows: [
       ["Canned vegetables, tinned vegetables, hearts of palm, mushy peas", { isGeneric: true }],
       [
-        "Canned corn, tinned sweetcorn, creamed corn",
+        "Canned corn, tinned sweetcorn, creamed corn, canned sweetcorn",
         {
           role: "quick-vegetable",
           emoji: "🌽",

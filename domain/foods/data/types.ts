@@ -1,7 +1,7 @@
 import type { Food } from "../types";
 
 /** Storage times in days. */
-interface StorageDays {
+export interface StorageDays {
   /** Unopened, in the fridge. Defaults to `room`. */
   fridge?: number;
   /** Unopened, in the pantry or on the counter. Absent when the food must be chilled. */

@@ -5,7 +5,7 @@ export const VEGETABLES: FoodGroup[] = [
     defaults: { category: "produce", role: "quick-vegetable", emoji: "🥦", freezing: "blanch" },
     rows: [
       [
-        "Vegetables, veg, veggies, mixed vegetables, stir fry vegetables, stir fry mix, crudites, soup vegetables",
+        "Vegetables, veg, veggies, mixed vegetables, stir fry vegetables, stir fry mix, crudites, soup vegetables, vegetable mix, veg mix",
         { isGeneric: true, days: { usdaId: 276, fridge: 3, frozen: 300 } },
       ],
     ],
@@ -193,7 +193,7 @@ export const VEGETABLES: FoodGroup[] = [
       days: { usdaId: 278, fridge: 7, frozen: 300 },
     },
     rows: [
-      ["Cabbage, savoy, hispi", { familyIds: ["vegetables"] }],
+      ["Cabbage, savoy, hispi, coleslaw mix, slaw mix", { familyIds: ["vegetables"] }],
       ["Red cabbage, purple cabbage"],
       ["Napa cabbage, chinese cabbage, chinese leaf, wombok"],
     ],
