@@ -1,4 +1,4 @@
-import { FOODS, getFood, type Food } from "@/domain/foods";
+import { getFood, listFoods, type Food } from "@/domain/foods";
 import type { Slot } from "./types";
 import { UNLISTED_FOODS } from "./unlistedFoods";
 
@@ -18,7 +18,7 @@ export function getCookbookFood(id: string): Food {
 function listTermFoodIds(term: string): string[] {
   if (!term.startsWith("@")) return [term];
   const role = term.slice(1);
-  const foods = FOODS.filter((food) => food.role === role);
+  const foods = listFoods().filter((food) => food.role === role);
   if (foods.length === 0) throw new Error(`No food has the role "${role}"`);
   return foods.map((food) => food.id);
 }

@@ -30,6 +30,7 @@ import {
   HOT_OVEN,
   MODERATE_OVEN,
   OIL,
+  SERVE_WITH_SALAD,
   SERVE_WITH_SIDE,
 } from "./phrases";
 
@@ -38,18 +39,18 @@ export const BAKED_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind:
     id: "cottage-pie",
     cuisine: "British",
     minutes: 55,
-    title: "{mince} cottage pie[ with {veg:name}]",
+    title: "Homely {mince} pie with a {potato} top",
     slots: {
       mince: requireMain(MINCE),
       potato: requireMain("potatoes sweet-potatoes"),
-      veg: allowMain([CARROTS, PEAS, "celery mushrooms"], 2),
+      veg: requireMain([CARROTS, PEAS, "celery mushrooms"], 2),
       onion: allowAccent(ONIONS),
       flavour: allowAccent("tomato-paste worcestershire-sauce stock-cubes ketchup gravy"),
       cheese: allowAccent(MELTING_CHEESE),
     },
     steps: [
       `${HOT_OVEN} Peel and chop {potato}, boil for 18 minutes, drain and mash with ${OIL} and salt. {onion+veg:dice}.`,
-      "Meanwhile, brown {mince+onion} over a high heat for {mince:fry}. Add [{veg+flavour}, then ]salt and {=100 ml} water, and simmer for 15 minutes.",
+      "Meanwhile, brown {mince+onion} over a high heat for {mince:fry}. Add {veg+flavour}, then salt and {=100 ml} water, and simmer for 15 minutes.",
       `Tip into a baking dish, spread {potato} on top and rough up with a fork. ${FINISH_WITH_CHEESE} Bake for 25 minutes, until golden.`,
     ],
   },
@@ -125,9 +126,9 @@ export const BAKED_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind:
       side: allowMain(SAVOURY_BREAD),
     },
     steps: [
-      `${HOT_OVEN} {veg:chunk}. Boil in salted water for {veg:boil} and drain very well.`,
+      `${HOT_OVEN} {veg:chunk}. Boil in salted water for 6 minutes and drain very well.`,
       "{meat+cheese:cut}. Turn {veg+meat} in {cream} in a baking dish and top with {cheese+crumbs}.",
-      `Bake for 20 minutes, until browned and bubbling. ${SERVE_WITH_SIDE}`,
+      `Bake for 25 minutes, until browned and bubbling. ${SERVE_WITH_SIDE}`,
     ],
   },
   {
@@ -166,7 +167,7 @@ export const BAKED_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind:
     steps: [
       `${HOT_OVEN} Thickly slice {potato}, boil in salted water for 8 minutes and drain. [Meanwhile, {onion+meat:cut}. Fry in a little oil for {onion+meat:fry}.]`,
       "{cheese:cut}. Layer {potato+onion+meat} in a baking dish, spoon over {cream} and top with {cheese}.",
-      "Bake for 30 minutes, until golden and soft to the point of a knife. [Serve with {salad}.]",
+      `Bake for 30 minutes, until golden and soft to the point of a knife. ${SERVE_WITH_SALAD}`,
     ],
   },
   {
@@ -192,14 +193,14 @@ export const BAKED_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind:
     id: "stuffed-vegetables",
     cuisine: "Greek",
     minutes: 45,
-    title: "{veg:name} stuffed with {filling:name}",
+    title: "Roast {veg:name} with a {filling} filling",
     slots: {
       veg: requireMain("bell-peppers zucchini eggplant"),
       filling: requireMain([MINCE, "@raw-sausage canned-lentils"]),
       tomato: allowMain("@tomato tomato-paste"),
       onion: allowAccent(BULB_ONIONS),
       herbs: allowAccent("dried-oregano dried-herbs cumin"),
-      cheese: allowAccent(["feta", MELTING_CHEESE]),
+      cheese: requireAccent(["feta", MELTING_CHEESE]),
     },
     steps: [
       `${HOT_OVEN} Halve {veg=1} lengthways and scoop out the middles. Rub with oil and salt and roast for 20 minutes. {onion+tomato+filling:dice}.`,
@@ -239,9 +240,9 @@ export const BAKED_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind:
       side: allowMain([PASTA, SAVOURY_BREAD]),
     },
     steps: [
-      `${HOT_OVEN} {tomato+cheese:cut}. {star:whole}, salt and brown in ${OIL} over a high heat for 2 minutes a side.`,
+      `${HOT_OVEN} {tomato+cheese:cut}. {star:whole}, season with salt and brown in ${OIL} over a high heat for 2 minutes a side.`,
       `Lay in a baking dish, top with {tomato}, then {cheese}, and bake for 18 minutes, until cooked through. ${COOK_SIDE}`,
-      `Let the dish settle for 2 minutes. ${FINISH_WITH_HERB} ${SERVE_WITH_SIDE}`,
+      `Rest for 2 minutes and spoon the juices over. ${FINISH_WITH_HERB} ${SERVE_WITH_SIDE}`,
     ],
   },
   {
@@ -258,7 +259,7 @@ export const BAKED_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind:
       side: allowMain(SAVOURY_BREAD),
     },
     steps: [
-      `${HOT_OVEN} Cut {veg} into 1 cm slices, brush with ${EXTRA_OIL}, salt and roast for 20 minutes.`,
+      `${HOT_OVEN} Cut {veg} into 1 cm slices, brush with ${EXTRA_OIL}, season with salt and roast for 20 minutes.`,
       "{garlic+herb+cheese:cut}. Season {tomato} with [{garlic+herb}, plus ]a pinch of salt. Layer in a baking dish with the slices, and top with {cheese}.",
       `Bake for 25 minutes, until bubbling, and rest for 5 minutes. ${SERVE_WITH_SIDE}`,
     ],

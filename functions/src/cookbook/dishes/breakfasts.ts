@@ -68,7 +68,7 @@ export const BREAKFAST_DISHES = defineDishes({ meal: "breakfast", type: "recipe"
       sweet: allowAccent(SYRUPS),
     },
     steps: [
-      "Separate {eggs=1}. Beat the yolk with {dairy=125 g}, {flour=50 g} and a pinch of salt. Whisk the white to soft peaks and fold in.",
+      "Separate {eggs=1}. Beat the yolks with {dairy=125 g}, {flour=50 g} and a pinch of salt. Whisk the whites to soft peaks and fold in.",
       "Cook spoonfuls in an oiled pan over a medium-low heat for 3 minutes a side, until golden and set.",
       "{fruit:cut}. Stack up the pancakes and serve warm[, with {fruit+sweet}].",
     ],

@@ -98,7 +98,7 @@ export const COLD_SWEET_DISHES = defineDishes({ meal: "breakfast", type: "combo"
       sweet: allowAccent(SWEETENERS),
     },
     steps: [
-      "{fruit:cut}. Blend with {=150 ml} cold water[ and {herb+sweet}] until smooth.",
+      "{fruit:cut}. Blend with {=150 ml} cold water[, plus {herb+sweet},] until smooth.",
       `Strain into glasses. [Sharpen with the juice of {citrus}.]`,
     ],
   },

@@ -21,9 +21,11 @@ import {
   EXTRA_OIL,
   FINISH_WITH_CITRUS,
   FINISH_WITH_HERB,
+  HEAT_SIDE,
   HOT_OVEN,
   OIL,
   SERVE_WITH_SIDE,
+  START_SIDE,
 } from "./phrases";
 
 export const CURRY_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "curry" }, [
@@ -65,9 +67,9 @@ export const CURRY_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind:
       side: allowMain(SIDE_RICE),
     },
     steps: [
-      `{veg+meat:cut}. Fry {spice} in ${OIL} over a medium heat for 1 minute, pour in {coconut} and simmer for 5 minutes.`,
-      `Add {meat+veg} and simmer gently for {meat+veg:boil}, until cooked through. ${COOK_SIDE}`,
-      `Season the curry with salt. ${FINISH_WITH_CITRUS} ${FINISH_WITH_HERB} ${SERVE_WITH_SIDE}`,
+      `${START_SIDE} {veg+meat:cut}. Fry {spice} in ${OIL} over a medium heat for 1 minute, pour in {coconut} and simmer for 5 minutes.`,
+      `Add {meat+veg} and simmer gently for {meat+veg:boil}, until cooked through. ${HEAT_SIDE}`,
+      `Season the curry with salt and ladle into bowls. ${FINISH_WITH_CITRUS} ${FINISH_WITH_HERB} ${SERVE_WITH_SIDE}`,
     ],
   },
   {
@@ -85,8 +87,8 @@ export const CURRY_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind:
       side: allowMain(CURRY_SIDES),
     },
     steps: [
-      `{onion+aromatic+beans:dice}. {veg:chunk}. Fry {onion+veg} in ${EXTRA_OIL} over a medium heat for 6 minutes.`,
-      `Stir in {aromatic+spice} for 1 minute. Add {sauce+beans} with a good pinch of salt, cover and simmer for {veg+beans:boil}. ${COOK_SIDE}`,
+      `${START_SIDE} {onion+aromatic+beans:dice}. {veg:chunk}. Fry {onion+veg} in ${EXTRA_OIL} over a medium heat for 6 minutes.`,
+      `Stir in {aromatic+spice} for 1 minute. Add {sauce+beans} with a good pinch of salt, cover and simmer for {veg+beans:boil}. ${HEAT_SIDE}`,
       `Uncover the curry and bubble for 5 minutes to thicken. ${SERVE_WITH_SIDE}`,
     ],
   },
@@ -94,7 +96,7 @@ export const CURRY_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind:
     id: "simmer-sauce-curry",
     cuisine: "Indian",
     minutes: 25,
-    title: "Weeknight {meat+veg} curry",
+    title: "Quick {meat+veg} curry",
     slots: {
       sauce: requireMain("curry-sauce"),
       meat: requireMain([CHICKEN, COOKED_POULTRY, TOFU, "paneer chickpeas cauliflower"]),
@@ -103,9 +105,9 @@ export const CURRY_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind:
       side: allowMain(CURRY_SIDES),
     },
     steps: [
-      `{veg+meat:cut}. Fry {meat+veg} in ${OIL} over a medium-high heat for {meat+veg:fry}.`,
-      `Add {sauce} and a splash of water, cover and simmer for 10 minutes, until cooked through. ${COOK_SIDE}`,
-      `Taste the curry for salt. ${FINISH_WITH_HERB} ${SERVE_WITH_SIDE}`,
+      `${START_SIDE} {veg+meat:cut}. Fry {meat+veg} in ${OIL} over a medium-high heat for {meat+veg:fry}.`,
+      `Add {sauce} and a splash of water, cover and simmer for 10 minutes, until cooked through. ${HEAT_SIDE}`,
+      `Taste the curry for salt and ladle into bowls. ${FINISH_WITH_HERB} ${SERVE_WITH_SIDE}`,
     ],
   },
   {
@@ -122,8 +124,8 @@ export const CURRY_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind:
       side: allowMain(CURRY_SIDES),
     },
     steps: [
-      `{greens+aromatic+protein:cut}. Fry {protein} in ${EXTRA_OIL} over a medium-high heat for {protein:fry}, until golden.`,
-      `Stir in {aromatic+spice} for 1 minute. Add {greens}, salt and a splash of water, cover and cook on low for 7 minutes, until very soft. ${COOK_SIDE}`,
+      `${START_SIDE} {greens+aromatic+protein:cut}. Fry {protein} in ${EXTRA_OIL} over a medium-high heat for {protein:fry}, until golden.`,
+      `Stir in {aromatic+spice} for 1 minute. Add {greens}, salt and a splash of water, cover and cook on low for 7 minutes, until very soft. ${HEAT_SIDE}`,
       `Take the pan off the heat[, stir in {cream=2 tbsp}] and taste for salt. ${SERVE_WITH_SIDE}`,
     ],
   },
@@ -150,11 +152,11 @@ export const CURRY_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind:
     id: "keema",
     cuisine: "Indian",
     minutes: 30,
-    title: "{mince} keema[ with {veg:name}]",
+    title: "{mince} keema with {veg:name}",
     slots: {
       mince: requireMain(["ground-lamb", MINCE]),
       spice: requireAccent(CURRY_SPICES),
-      veg: allowMain([PEAS, "potatoes green-beans cauliflower"]),
+      veg: requireMain([PEAS, "potatoes green-beans cauliflower"]),
       tomato: allowMain("@tomato canned-tomatoes"),
       onion: allowAccent(BULB_ONIONS),
       herb: allowAccent("cilantro mint"),
@@ -162,7 +164,7 @@ export const CURRY_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind:
     },
     steps: [
       `{onion+tomato+veg:dice}. Brown {mince+onion} in ${OIL} over a high heat for {mince:fry}, then stir in {spice}.`,
-      `Add [{tomato+veg}, then ]{=75 ml} water and a good pinch of salt. Cover and simmer for 15 minutes. ${COOK_SIDE}`,
+      `Add {tomato+veg}, then {=75 ml} water and a good pinch of salt. Cover and simmer for 15 minutes. ${COOK_SIDE}`,
       `Uncover the keema and cook until almost dry. ${FINISH_WITH_HERB} ${SERVE_WITH_SIDE}`,
     ],
   },

@@ -42,7 +42,7 @@ export const DESSERT_DISHES = defineDishes({ meal: "dessert", type: "recipe", ki
     minutes: 10,
     title: "Warm {fruit} compote[ with {topping:name}]",
     slots: {
-      fruit: requireMain([BAKING_FRUIT, "mangoes fruit"], 2),
+      fruit: requireMain([BAKING_FRUIT, "mangoes"], 2),
       sweet: allowAccent(SWEETENERS),
       spice: allowAccent("cinnamon vanilla-extract"),
       topping: allowMain([DESSERT_TOPPINGS, "flavored-yogurt rice-pudding ricotta quark"]),
@@ -234,7 +234,7 @@ export const DESSERT_DISHES = defineDishes({ meal: "dessert", type: "recipe", ki
     kind: "bake",
     cuisine: "Scottish",
     minutes: 35,
-    title: "Crumbly {butter} fingers",
+    title: "Scottish-style {butter} squares",
     slots: {
       butter: requireMain("butter plant-butter"),
       flour: requireMain("flour"),
@@ -242,7 +242,7 @@ export const DESSERT_DISHES = defineDishes({ meal: "dessert", type: "recipe", ki
     },
     steps: [
       `${LOW_OVEN} Beat {butter=50 g} with {sugar=25 g}, then work in {flour=75 g} and a pinch of salt.`,
-      "Pat out 1 cm thick on a lined tray, cut into fingers and prick with a fork.",
+      "Pat out 1 cm thick on a lined tray, cut into squares and prick with a fork.",
       "Bake for 25 minutes, until pale gold. Cool on the tray.",
     ],
   },

@@ -25,9 +25,11 @@ import {
   EXTRA_OIL,
   FINISH_WITH_CHEESE,
   FINISH_WITH_HERB,
+  HEAT_SIDE,
   MODERATE_OVEN,
   OIL,
   SERVE_WITH_SIDE,
+  START_SIDE,
 } from "./phrases";
 
 export const EGG_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "eggs" }, [
@@ -99,8 +101,8 @@ export const EGG_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "
       side: allowMain(SIDE_RICE),
     },
     steps: [
-      "[{side:cook}. Meanwhile,] {tomato+onion:cut}. Beat {eggs} with a pinch of salt.",
-      `Scramble {eggs} in ${OIL} over a high heat for 1 minute and tip onto a plate. Fry {tomato} in the same pan for {tomato:fry}, until saucy.`,
+      `${START_SIDE} {tomato+onion:cut}. Beat {eggs} with a pinch of salt.`,
+      `Scramble {eggs} in ${OIL} over a high heat for 1 minute and tip onto a plate. Fry {tomato} in the same pan for {tomato:fry}, until saucy. ${HEAT_SIDE}`,
       `Return {eggs}[ with {onion+sauce}] and fold together for 1 minute, until set. ${SERVE_WITH_SIDE}`,
     ],
   },
@@ -168,7 +170,7 @@ export const EGG_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "
     minutes: 10,
     title: "[{dairy:if}Creamy|Slow] scrambled {eggs:name}[ with {extra+herb:name}]",
     slots: {
-      eggs: requireMain("eggs egg-whites egg-yolks"),
+      eggs: requireMain("eggs egg-whites"),
       dairy: allowAccent("@cream cream-cheese cottage-cheese ricotta"),
       extra: allowMain("smoked-salmon avocados ham prosciutto"),
       herb: allowAccent(MILD_HERBS),

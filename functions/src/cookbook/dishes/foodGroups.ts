@@ -47,6 +47,7 @@ export const CHICKEN = "chicken-breasts @boneless-poultry";
 export const CHICKEN_PIECES = "chicken-thighs chicken-drumsticks";
 export const COOKED_POULTRY = "cooked-chicken cooked-turkey canned-chicken";
 export const MINCE = "ground-beef @mince -burger-patties -meatballs";
+export const SAUSAGES = "sausages bratwurst chicken-sausages";
 export const HAM = "ham prosciutto deli-turkey deli-chicken deli-meat";
 export const CURED_PORK = "@bacon chorizo ham";
 export const WOK_MEAT = [CHICKEN, "steak beef pork pork-tenderloin pork-chops"];
@@ -83,6 +84,7 @@ export const FLOUR = "flour whole-wheat-flour";
 
 export const TOMATO_BASE = "@tomato-base";
 export const LIGHT_STOCK = "vegetable-stock @stock -beef-stock";
+export const STOCK_CUBES = "vegetable-stock-cubes stock-cubes";
 export const WOK_SAUCES = "soy-sauce teriyaki-sauce oyster-sauce hoisin-sauce stir-fry-sauce";
 export const HOT_SAUCES = "sriracha hot-sauce chili-oil sweet-chili-sauce";
 export const CURRY_SPICES = "curry-powder curry-paste garam-masala";

@@ -14,8 +14,11 @@ import {
   COOK_SIDE,
   FINISH_WITH_CHEESE,
   FINISH_WITH_HERB,
+  HEAT_SIDE,
   MODERATE_OVEN,
   OIL,
+  SERVE_WITH_SALAD,
+  START_SIDE,
 } from "./phrases";
 
 export const LEFTOVER_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "reheat" }, [
@@ -30,9 +33,9 @@ export const LEFTOVER_DISHES = defineDishes({ meal: "dinner", type: "recipe", ki
       side: allowMain([SIDE_RICE, "flatbread"]),
     },
     steps: [
-      `Tip {pot} into a pan with a splash of water and bring to a simmer over a medium heat.`,
-      `Cover and simmer for 8 minutes, stirring now and then, until steaming hot right through. ${COOK_SIDE}`,
-      `{greens:cut}. [Stir {greens} into {pot} for {greens:boil}.] Taste for salt and serve[ with {side}].`,
+      `${START_SIDE} tip {pot} into a pan with a splash of water and bring to a simmer over a medium heat.`,
+      `Cover and simmer for 8 minutes, stirring now and then, until steaming hot right through. ${HEAT_SIDE}`,
+      "{greens:cut}. [Stir {greens} into {pot} for {greens:boil}.] Taste for salt and serve[ with {side}].",
     ],
   },
   {
@@ -57,7 +60,7 @@ export const LEFTOVER_DISHES = defineDishes({ meal: "dinner", type: "recipe", ki
     kind: "pasta",
     cuisine: "Italian",
     minutes: 15,
-    title: "{pasta:name} with last night's {sauce:name}",
+    title: "{pasta:name} with second-day {sauce:name}",
     slots: {
       sauce: requireMain("bolognese-sauce cooked-vegetables"),
       pasta: requireMain([PASTA, "gnocchi"]),
@@ -82,7 +85,7 @@ export const LEFTOVER_DISHES = defineDishes({ meal: "dinner", type: "recipe", ki
     steps: [
       `${MODERATE_OVEN} Put {bake} in a baking dish, sprinkle with water and cover with foil.`,
       `Bake for 20 minutes, then uncover. ${FINISH_WITH_CHEESE}`,
-      "Bake for 10 more minutes, until steaming hot in the middle. [Serve with {salad}.]",
+      `Bake for 10 more minutes, until steaming hot in the middle. ${SERVE_WITH_SALAD}`,
     ],
   },
   {

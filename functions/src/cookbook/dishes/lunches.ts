@@ -1,6 +1,7 @@
 import { allowAccent, allowMain, defineDishes, requireMain } from "../defineDishes";
 import {
   BUTTER,
+  CRISP_LETTUCE,
   CURED_PORK,
   DARK_BEANS,
   GARLIC,
@@ -11,7 +12,6 @@ import {
   MELTING_CHEESE,
   PAN_VEGETABLES,
   PASTA_CHEESE,
-  SALAD_LEAVES,
   SANDWICH_BREAD,
   SAVOURY_BREAD,
   SLICED_BREAD,
@@ -72,7 +72,7 @@ export const LUNCH_DISHES = defineDishes({ meal: "lunch", type: "recipe", kind: 
     slots: {
       meat: requireMain("bacon turkey-bacon"),
       bread: requireMain(SANDWICH_BREAD),
-      salad: allowMain([SALAD_LEAVES, "tomatoes avocados"], 2),
+      salad: allowMain([CRISP_LETTUCE, "tomatoes avocados"], 2),
       sauce: allowAccent([MAYONNAISE, "ketchup steak-sauce"]),
     },
     steps: [
@@ -206,8 +206,8 @@ export const LUNCH_DISHES = defineDishes({ meal: "lunch", type: "recipe", kind: 
     title: "Lacy {cheese} thins",
     slots: { cheese: requireMain("@hard-cheese @melting-cheese -mozzarella -vegan-cheese") },
     steps: [
-      `${HOT_OVEN} {cheese:cut}.`,
-      "Set small, flat heaps of {cheese} well apart on a lined tray. Bake for 6 minutes, until lacy and golden.",
+      `${HOT_OVEN} Line a tray with baking paper. {cheese:cut}.`,
+      "Set small, flat heaps of {cheese} well apart on the tray. Bake for 6 minutes, until lacy and golden.",
       "Cool on the tray until crisp enough to snap.",
     ],
   },

@@ -19,6 +19,7 @@ import {
   ONIONS,
   PEAS,
   PRAWNS,
+  SAUSAGES,
   SAVOURY_BREAD,
   SAVOURY_MILK,
   SIDE_RICE,
@@ -26,12 +27,14 @@ import {
 } from "./foodGroups";
 import {
   BUTTER_OR_OIL,
-  COOK_SIDE,
   EXTRA_OIL,
   FINISH_WITH_CITRUS,
   FINISH_WITH_HERB,
+  HEAT_SIDE,
   OIL,
+  SERVE_WITH_SALAD,
   SERVE_WITH_SIDE,
+  START_SIDE,
 } from "./phrases";
 
 export const PAN_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "pan-fry" }, [
@@ -91,8 +94,8 @@ export const PAN_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "
       side: allowMain([SIDE_RICE, "tagliatelle mashed-potatoes", SAVOURY_BREAD]),
     },
     steps: [
-      `{veg+meat:cut}. Salt {meat}, fry in ${OIL} over a high heat for {meat:fry} and lift out.`,
-      `Fry {veg} in the same pan over a medium heat for {veg:fry}. Stir in {cream+mustard} with {=3 tbsp} water. ${COOK_SIDE}`,
+      `${START_SIDE} {veg+meat:cut}. Salt {meat}, fry in ${OIL} over a high heat for {meat:fry} and lift out.`,
+      `Fry {veg} in the same pan over a medium heat for {veg:fry}. Stir in {cream+mustard} with {=3 tbsp} water. ${HEAT_SIDE}`,
       `Return {meat} to the sauce and simmer gently for 3 minutes, until cooked through. ${FINISH_WITH_HERB} ${SERVE_WITH_SIDE}`,
     ],
   },
@@ -110,8 +113,8 @@ export const PAN_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "
       side: allowMain([SIDE_RICE, GRAINS, "orzo"]),
     },
     steps: [
-      `{veg:chunk}. Zest and squeeze {citrus=0.5}. {chicken:whole} and rub with the zest and salt.`,
-      `Fry in ${OIL} over a medium-high heat for {chicken:sear} a side, until cooked through. ${COOK_SIDE} [Boil {veg} for {veg:boil}.]`,
+      `${START_SIDE} [{veg:chunk}.] zest and squeeze {citrus=0.5}. {chicken:whole} and rub with the zest and salt.`,
+      `Fry in ${OIL} over a medium-high heat for {chicken:sear} a side, until cooked through. [Meanwhile, boil {veg} for {veg:boil}.] ${HEAT_SIDE}`,
       "Add {=1 tbsp} of the juice to the frying pan with [{butter+extra}, plus ]a splash of water, and bubble for 1 minute. Spoon over the meat[ and serve with {veg+side}].",
     ],
   },
@@ -147,8 +150,8 @@ export const PAN_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "
       side: allowMain([GRAINS, SIDE_RICE, "mashed-potatoes"]),
     },
     steps: [
-      "[{side:cook}. Meanwhile,] [{veg:chunk}.] {fish:whole} and season with salt.",
-      `Fry in ${OIL} over a medium-high heat, any skin side first, for {fish:sear} a side, until opaque. [Meanwhile, boil {veg} for {veg:boil} and drain.]`,
+      `${START_SIDE} [{veg:chunk}.] {fish:whole} and season with salt.`,
+      `Fry in ${OIL} over a medium-high heat, any skin side first, for {fish:sear} a side, until opaque. [Meanwhile, boil {veg} for {veg:boil} and drain.] ${HEAT_SIDE}`,
       `[Melt {butter} in the frying pan.] Spoon the pan juices over {fish}. ${FINISH_WITH_CITRUS} ${FINISH_WITH_HERB} [Serve with {veg+side}.]`,
     ],
   },
@@ -166,8 +169,8 @@ export const PAN_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "
       side: allowMain([SAVOURY_BREAD, SIDE_RICE]),
     },
     steps: [
-      "[{side:cook}. Meanwhile,] {garlic+chilli+seafood:cut}. Season {seafood} with salt.",
-      `Heat ${EXTRA_OIL} over a high heat and fry {seafood} for {seafood:fry}, until opaque[, adding {garlic+chilli} halfway].`,
+      `${START_SIDE} {garlic+chilli+seafood:cut}. Season {seafood} with salt.`,
+      `Heat ${EXTRA_OIL} over a high heat and fry {seafood} for {seafood:fry}, until opaque[, adding {garlic+chilli} halfway]. ${HEAT_SIDE}`,
       `${FINISH_WITH_CITRUS} ${FINISH_WITH_HERB} Serve straight from the pan[, with {side} to soak up the oil].`,
     ],
   },
@@ -194,9 +197,9 @@ export const PAN_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "
     id: "sausages-and-mash",
     cuisine: "British",
     minutes: 30,
-    title: "{sausage:name} with mashed {potato:name}[ and {onion+veg:name}]",
+    title: "{sausage:name} with mashed {potato:name}[ and {veg:name}| and {onion:name}|]",
     slots: {
-      sausage: requireMain("@raw-sausage"),
+      sausage: requireMain(SAUSAGES),
       potato: requireMain("potatoes sweet-potatoes celery-root"),
       onion: allowMain(ONIONS),
       veg: allowMain([PEAS, "cabbage kale broccoli green-beans"]),
@@ -265,7 +268,7 @@ export const PAN_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "
     steps: [
       "Coarsely grate {veg=175 g}, toss with a good pinch of salt and squeeze dry in a clean cloth.",
       "{cheese+herb:cut}. Mix {veg+cheese+herb} with {eggs=1} and {flour=30 g}.",
-      `Fry flattened spoonfuls in ${EXTRA_OIL} over a medium heat for 4 minutes a side, until golden and set. [Top with {sauce=2 tbsp}.] [Serve with {salad}.]`,
+      `Fry flattened spoonfuls in ${EXTRA_OIL} over a medium heat for 4 minutes a side, until golden and set. [Top with {sauce=2 tbsp}.] ${SERVE_WITH_SALAD}`,
     ],
   },
   {

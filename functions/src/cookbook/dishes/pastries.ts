@@ -7,12 +7,12 @@ import {
   FLATBREADS,
   GREENS,
   MELTING_CHEESE,
-  PEAS,
+  SAUSAGES,
   SAVOURY_MILK,
   SWEETENERS,
   TOMATO_BASE,
 } from "./foodGroups";
-import { FINISH_WITH_HERB, HOT_OVEN, MODERATE_OVEN, OIL } from "./phrases";
+import { FINISH_WITH_HERB, HOT_OVEN, MODERATE_OVEN, OIL, SERVE_WITH_SALAD } from "./phrases";
 
 const PIZZA_VEGETABLES =
   "mushrooms bell-peppers red-onions zucchini olives artichoke-hearts canned-corn";
@@ -34,7 +34,7 @@ export const PASTRY_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind
     steps: [
       `${HOT_OVEN} Lay {pastry} on a lined tray and score a 2 cm border. [Spread {spread} inside it.]`,
       `{veg+cheese:cut}. Toss {veg} with ${OIL} and salt, arrange inside the border and top with {cheese}.`,
-      "Bake for 25 minutes, until risen and crisp underneath. [Serve with {salad}.]",
+      `Bake for 25 minutes, until risen and crisp underneath. ${SERVE_WITH_SALAD}`,
     ],
   },
   {
@@ -44,7 +44,7 @@ export const PASTRY_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind
     title: "{meat+veg} pot pie",
     slots: {
       pastry: requireMain("puff-pastry pie-crust"),
-      veg: requireMain(["leeks mushrooms broccoli", PEAS], 2),
+      veg: requireMain("leeks mushrooms broccoli", 2),
       cream: requireMain(["creme-fraiche", COOKING_CREAM]),
       meat: allowMain([CHICKEN, COOKED_POULTRY, "ham"]),
       mustard: allowAccent("mustard"),
@@ -98,7 +98,7 @@ export const PASTRY_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind
     minutes: 40,
     title: "{sausage:name} in {pastry:name}",
     slots: {
-      sausage: requireMain("@raw-sausage"),
+      sausage: requireMain(SAUSAGES),
       pastry: requireMain("puff-pastry"),
       spread: allowAccent("mustard chutney"),
     },
@@ -113,7 +113,7 @@ export const PASTRY_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind
     meal: "snack",
     cuisine: "French",
     minutes: 20,
-    title: "Crisp {cheese+pastry} twists",
+    title: "Crisp [{cheese}|{pastry}] twists",
     slots: {
       pastry: requireMain("puff-pastry pie-crust pizza-dough"),
       cheese: allowMain([MELTING_CHEESE, "@hard-cheese"]),
@@ -121,7 +121,7 @@ export const PASTRY_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind
     },
     steps: [
       `${HOT_OVEN} Lay {pastry} out thin and flat, and brush with [{spread}|oil].`,
-      "{cheese:cut}. Sprinkle with [{cheese}|salt], cut into finger-wide strips and twist each one.",
+      "[{cheese:cut} over it|Sprinkle with {cheese}|Sprinkle with salt], cut into finger-wide strips and twist each one.",
       "Bake on a lined tray for 14 minutes, until golden.",
     ],
   },

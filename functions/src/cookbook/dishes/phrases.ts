@@ -11,7 +11,11 @@ export const HOT_OVEN = "Heat the oven to 200°C (400°F).";
 
 export const BOIL_PASTA =
   "Boil {pasta} in salted water for {pasta:boil}. Save a mug of the water, then drain.";
+/** For a dish with a long simmer or bake. A quick dish uses START_SIDE and HEAT_SIDE. */
 export const COOK_SIDE = "[Meanwhile, {side:cook}.]";
+export const START_SIDE = "[{side:start}. Meanwhile,]";
+export const HEAT_SIDE = "[{side:heat}.]";
+export const SERVE_WITH_SALAD = "[Serve with {salad}, tossed in a little oil and salt.]";
 export const SERVE_WITH_SIDE = "[Serve with {side}.]";
 export const FINISH_WITH_HERB = "[{herb:cut} and scatter on top.]";
 export const FINISH_WITH_CHEESE = "[{cheese:cut} over the top.|Scatter over {cheese}.]";

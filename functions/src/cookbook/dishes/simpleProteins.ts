@@ -132,7 +132,7 @@ export const SIMPLE_PROTEIN_DISHES = defineDishes(
       steps: [
         `${HOT_OVEN} {fish:whole}, rub with oil and salt and lay in a baking dish.`,
         "Bake for {fish:roast}, or longer if more than 3 cm thick, until opaque right through.",
-        `Spoon the juices over and serve hot. ${FINISH_WITH_CITRUS}`,
+        `${FINISH_WITH_CITRUS} Spoon the juices over and serve hot.`,
       ],
     },
     {

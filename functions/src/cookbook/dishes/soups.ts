@@ -19,6 +19,7 @@ import {
   SAVOURY_MILK,
   SHORT_PASTA,
   STEW_ROOTS,
+  STOCK_CUBES,
   SWEET_ROOTS,
   TOMATO_BASE,
   WHITE_POTATOES,
@@ -73,7 +74,7 @@ export const SOUP_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
     },
     steps: [
       `Peel and dice {potato}. {veg+onion:cut}. Turn {potato+onion} in ${BUTTER_OR_OIL} over a medium heat for 5 minutes.`,
-      `Add ${ADD_LIQUID} and simmer for 10 minutes. Add {veg} and simmer for {veg:boil}, until everything is soft.`,
+      `Add ${ADD_LIQUID}, then simmer for 10 minutes. Add {veg} and simmer for {veg:boil}, until everything is soft.`,
       `Blend briefly or mash[, then stir in {dairy=75 ml} and warm through]. Season with salt. ${SERVE_WITH_SIDE}`,
     ],
   },
@@ -92,7 +93,7 @@ export const SOUP_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
     },
     steps: [
       `{onion+veg:dice}. Soften in ${OIL} over a medium heat for 5 minutes.`,
-      `Add ${ADD_LIQUID} and simmer for 12 minutes, until very soft. {cheese:cut}.`,
+      `Add ${ADD_LIQUID}, then simmer for 12 minutes, until very soft. {cheese:cut}.`,
       `[Add {milk=100 ml} and warm through.] Off the heat, blend with {cheese} until smooth, and taste for salt. ${SERVE_WITH_SIDE}`,
     ],
   },
@@ -153,7 +154,7 @@ export const SOUP_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
     steps: [
       `{potato+onion+bacon:dice}. Fry in ${OIL} in a deep pan over a medium heat for 5 minutes.`,
       "Add {=125 ml} water, cover and simmer for 10 minutes, until soft. Pour in {milk=250 ml} and crush some of {potato} to thicken.",
-      `{star:cut}. Add {star} and simmer very gently for {star:boil}, until cooked through. Season with salt. ${FINISH_WITH_HERB}`,
+      `[{star:cut}, add|Add {star}] and simmer very gently for {star:boil}, until cooked through. Season with salt. ${FINISH_WITH_HERB}`,
     ],
   },
   {
@@ -226,13 +227,13 @@ export const SOUP_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
       dairy: requireMain([SAVOURY_MILK, "@cream"]),
       onion: allowAccent(BULB_ONIONS),
       butter: allowAccent(BUTTER),
-      stock: allowAccent(LIGHT_STOCK),
+      stock: allowAccent(STOCK_CUBES),
       herb: allowAccent(MILD_HERBS),
     },
     steps: [
       `{veg+onion:cut}. Fry in ${BUTTER_OR_OIL} over a medium heat for 8 minutes, until lightly golden.`,
       "Add [{stock} and ]just enough water to cover, and simmer for {veg:boil}, until soft.",
-      `Stir in {dairy} and warm without boiling. Blend until smooth and season with salt. ${FINISH_WITH_HERB}`,
+      `Stir in {dairy=90 ml} and warm without boiling. Blend until smooth and season with salt. ${FINISH_WITH_HERB}`,
     ],
   },
   {

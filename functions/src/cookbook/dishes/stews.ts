@@ -213,7 +213,7 @@ export const STEW_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
     steps: [
       `{greens+garlic+beans+meat:cut}. Warm ${EXTRA_OIL} over a medium heat[ and fry {meat} for {meat:fry}].`,
       "Add {garlic+beans} with salt and {=100 ml} water. Simmer for 6 minutes, crushing a few, then add {greens} and cover for {greens:boil}.",
-      `{side:cook}. Ladle {beans} [on top|into bowls] and drizzle with oil. ${FINISH_WITH_CHEESE}`,
+      `{side:cook}. Ladle {beans} [{side:if}on top|into bowls] and drizzle with oil. ${FINISH_WITH_CHEESE}`,
     ],
   },
   {
@@ -233,7 +233,7 @@ export const STEW_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
     steps: [
       `Mix {mince+crumbs+herbs} with {=0.25 tsp} salt and shape into 3 cm balls. Brown in ${OIL} over a medium-high heat for 6 minutes.`,
       `{garlic:cut}. Add {garlic+tomato} with a splash of water, cover and simmer for 15 minutes, until cooked through. ${COOK_SIDE}`,
-      `Taste the sauce for salt. ${FINISH_WITH_CHEESE} ${SERVE_WITH_SIDE}`,
+      `Turn the meatballs in the sauce and taste it for salt. ${FINISH_WITH_CHEESE} ${SERVE_WITH_SIDE}`,
     ],
   },
   {

@@ -16,12 +16,13 @@ import {
   WOK_VEGETABLES,
 } from "./foodGroups";
 import {
-  COOK_SIDE,
   EXTRA_OIL,
   FINISH_WITH_CITRUS,
   FINISH_WITH_HERB,
+  HEAT_SIDE,
   OIL,
   SERVE_WITH_SIDE,
+  START_SIDE,
 } from "./phrases";
 
 export const STIR_FRY_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "stir-fry" }, [
@@ -38,8 +39,8 @@ export const STIR_FRY_DISHES = defineDishes({ meal: "dinner", type: "recipe", ki
       side: allowMain(SIDE_RICE),
     },
     steps: [
-      "{veg+aromatic+meat:cut}.",
-      `Stir-fry {meat} in ${OIL} over a high heat for {meat:fry}, until cooked through, and lift out. Stir-fry {veg} with a splash of water for {veg:fry}. ${COOK_SIDE}`,
+      `${START_SIDE} {veg+aromatic+meat:cut}.`,
+      `Stir-fry {meat} in ${OIL} over a high heat for {meat:fry}, until cooked through, and lift out. Stir-fry {veg} with a splash of water for {veg:fry}. ${HEAT_SIDE}`,
       `[Add {aromatic} to the pan for 1 minute.] Return {meat}, add {sauce} and toss until glossy. ${SERVE_WITH_SIDE}`,
     ],
   },
@@ -57,8 +58,8 @@ export const STIR_FRY_DISHES = defineDishes({ meal: "dinner", type: "recipe", ki
       side: allowMain(SIDE_RICE),
     },
     steps: [
-      `{tofu+veg+aromatic:cut}. Fry {tofu} in ${EXTRA_OIL} over a medium-high heat for {tofu:fry}, turning, until crisp. ${COOK_SIDE}`,
-      "Turn the heat under {tofu} to high[, add {veg} and stir-fry for {veg:fry}]. Add {aromatic+sauce} with {=1 tbsp} water.",
+      `${START_SIDE} {tofu+veg+aromatic:cut}. Fry {tofu} in ${EXTRA_OIL} over a medium-high heat for {tofu:fry}, turning, until crisp. ${HEAT_SIDE}`,
+      "Turn the heat to high[, add {veg} and stir-fry for {veg:fry}]. Add {aromatic+sauce} with {=1 tbsp} water.",
       `Toss for 1 minute, until everything is coated and sticky. [Scatter with {seeds}.] ${SERVE_WITH_SIDE}`,
     ],
   },
@@ -116,8 +117,8 @@ export const STIR_FRY_DISHES = defineDishes({ meal: "dinner", type: "recipe", ki
       side: allowMain(SIDE_RICE),
     },
     steps: [
-      "[{side:cook}. Meanwhile,] mix {sauce}[ and {sweet=1 tsp}] with {=1 tbsp} water. {veg:chunk}. [Boil {veg} for {veg:boil} and drain.]",
-      `{fish:whole}. Fry in ${OIL} over a medium-high heat for {fish:sear} a side, until opaque right through.`,
+      `${START_SIDE} mix {sauce}[ and {sweet=1 tsp}] with {=1 tbsp} water. {veg:chunk}. [Boil {veg} for {veg:boil} and drain.]`,
+      `{fish:whole}. Fry in ${OIL} over a medium-high heat for {fish:sear} a side, until opaque right through. ${HEAT_SIDE}`,
       "Pour in the glaze and let it bubble for 1 minute, spooning it over {fish}. [Serve with {veg+side}.]",
     ],
   },
@@ -218,7 +219,7 @@ export const STIR_FRY_DISHES = defineDishes({ meal: "dinner", type: "recipe", ki
     steps: [
       "Separate {lettuce} into leaves, then rinse and dry them. {aromatic:cut}.",
       `Fry {mince} in ${OIL} over a high heat for {mince:fry}, until well browned and cooked through. Stir in {aromatic+sauce} for 2 minutes.`,
-      `Spoon into the leaves and eat with your hands. ${FINISH_WITH_CITRUS} ${FINISH_WITH_HERB}`,
+      `${FINISH_WITH_CITRUS} ${FINISH_WITH_HERB} Spoon into the leaves and eat with your hands.`,
     ],
   },
 ]);

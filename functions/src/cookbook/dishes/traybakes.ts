@@ -13,6 +13,7 @@ import {
   ROASTING_HERBS,
   ROASTING_VEGETABLES,
   SALAD_CHEESE,
+  SAUSAGES,
   SAVOURY_BREAD,
   SIDE_RICE,
   STEW_ROOTS,
@@ -60,7 +61,7 @@ export const TRAYBAKE_DISHES = defineDishes({ meal: "dinner", type: "recipe", ki
     minutes: 40,
     title: "{sausage+veg} traybake",
     slots: {
-      sausage: requireMain("@raw-sausage"),
+      sausage: requireMain(SAUSAGES),
       veg: requireMain([WHITE_POTATOES, ROASTING_VEGETABLES, "red-onions onions"], 3),
       fruit: allowAccent("apples"),
       herbs: allowAccent(ROASTING_HERBS),
@@ -140,8 +141,8 @@ export const TRAYBAKE_DISHES = defineDishes({ meal: "dinner", type: "recipe", ki
       side: allowMain(SIDE_RICE),
     },
     steps: [
-      `${HOT_OVEN} Rub {chicken} with salt and ${OIL} and roast on a lined tray for 30 minutes.`,
-      `Brush with {glaze=1.5 tbsp} and roast for 12 more minutes, until sticky and cooked to the bone. ${COOK_SIDE}`,
+      `${HOT_OVEN} Rub {chicken} with salt and ${OIL} and roast on a lined tray for 30 minutes. ${COOK_SIDE}`,
+      "Brush with {glaze=1.5 tbsp} and roast for 12 more minutes, until sticky and cooked to the bone.",
       "{salad:raw}. Turn {chicken} in the tray juices and serve[ with {side+salad}].",
     ],
   },
@@ -149,7 +150,7 @@ export const TRAYBAKE_DISHES = defineDishes({ meal: "dinner", type: "recipe", ki
     id: "roast-chicken",
     cuisine: "British",
     minutes: 100,
-    title: "Sunday roast {chicken:name}[ with {potato+root:name}]",
+    title: "Golden roast {chicken:name}[ with {potato+root:name}]",
     slots: {
       chicken: requireMain("whole-chicken"),
       potato: allowMain(WHITE_POTATOES),
@@ -195,7 +196,7 @@ export const TRAYBAKE_DISHES = defineDishes({ meal: "dinner", type: "recipe", ki
     steps: [
       `${LOW_OVEN} Salt {ribs} well, lay in a tin with a splash of water and cover tightly with foil.`,
       "Bake for 2 hours, until tender. Turn the oven up to 220°C (425°F).",
-      "Uncover, brush with [{glaze=2 tbsp}|the juices] and roast for 15 minutes, until browned. [Serve with {salad}.]",
+      "Uncover, brush with [{glaze=1.5 tbsp}|the juices] and roast for 15 minutes, until browned. [Serve with {salad}.]",
     ],
   },
   {
@@ -237,7 +238,7 @@ export const TRAYBAKE_DISHES = defineDishes({ meal: "dinner", type: "recipe", ki
     id: "oven-supper",
     cuisine: "British",
     minutes: 25,
-    title: "Oven {star:label}[ with {potato+veg:name}]",
+    title: "Oven-baked {star:label}[ with {potato+veg:name}]",
     slots: {
       star: requireMain("fish-cakes breaded-chicken fish-sticks kebabs"),
       potato: allowMain("@potato"),
@@ -245,7 +246,7 @@ export const TRAYBAKE_DISHES = defineDishes({ meal: "dinner", type: "recipe", ki
       sauce: allowAccent([MAYONNAISE, "ketchup sweet-chili-sauce"]),
     },
     steps: [
-      `${HOT_OVEN} {potato:chunk}. [Toss {potato} with a little oil and salt and give them 15 minutes on a large tray.|Lightly oil a tray.]`,
+      `${HOT_OVEN} [{potato:chunk}, toss with a little oil and salt, and roast on a large tray for 15 minutes.|Lightly oil a tray.]`,
       "Put {star} on the tray and bake for {star:roast}, or as the pack says, turning once. {veg:chunk}. [Meanwhile, boil {veg} for {veg:boil}.]",
       "Cut into the thickest piece to check that it is cooked through, then serve[ with {sauce}].",
     ],

@@ -107,7 +107,7 @@ export const VEGETABLE_DISHES = defineDishes({ meal: "side", type: "recipe", kin
       seeds: allowAccent("sesame-seeds sesame-oil"),
     },
     steps: [
-      `{veg+aromatic:cut}. Dry {veg} well, and heat ${OIL} in a wok until very hot.`,
+      `{veg+aromatic:cut}. Heat ${OIL} in a wok until very hot.`,
       "Stir-fry {veg+aromatic} for {veg:fry}, until hot through but still crunchy.",
       "Season with [{sauce}|a good pinch of salt][, add {seeds}] and serve at once.",
     ],
@@ -144,7 +144,7 @@ export const VEGETABLE_DISHES = defineDishes({ meal: "side", type: "recipe", kin
       nuts: allowAccent(NUTS),
     },
     steps: [
-      "{leaves:raw}. Put {leaves} in a large bowl. {topping:cut}.",
+      "[{leaves:raw} into|Put {leaves} in] a large bowl. {topping:cut}.",
       `Fry {topping} in ${EXTRA_OIL} over a medium-high heat for {topping:fry}, until well browned. [Add {nuts} for the last minute.]`,
       "Tip into the bowl with the hot oil[ and {vinegar}], toss, taste for salt and eat at once.",
     ],

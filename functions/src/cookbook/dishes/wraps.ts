@@ -20,7 +20,7 @@ import {
   WARM_SPICES,
   WHITE_FISH,
 } from "./foodGroups";
-import { COOK_SIDE, FINISH_WITH_CITRUS, HOT_OVEN, OIL } from "./phrases";
+import { FINISH_WITH_CITRUS, HEAT_SIDE, HOT_OVEN, OIL, START_SIDE } from "./phrases";
 
 const TACO_SHELLS = "corn-tortillas tortillas taco-shells";
 const BURGER_BUNS = "burger-buns bread-rolls english-muffins";
@@ -161,8 +161,8 @@ export const WRAP_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
       sauce: allowAccent("@plain-yogurt tzatziki hummus"),
     },
     steps: [
-      "{salad+herb:cut}. Knead {mince} with {spice+herb}, plus {=0.25 tsp} salt, and shape into small flat ovals.",
-      `Fry in ${OIL} over a medium-high heat for 5 minutes a side, until cooked through. ${COOK_SIDE}`,
+      `${START_SIDE} {salad+herb:cut}. Knead {mince} with {spice}[, {herb}] and {=0.25 tsp} salt, then shape into small flat ovals.`,
+      `Fry in ${OIL} over a medium-high heat for 5 minutes a side, until cooked through. ${HEAT_SIDE}`,
       "Pile onto {side}[ with {salad}][, and spoon over {sauce=3 tbsp}].",
     ],
   },
@@ -209,7 +209,7 @@ export const WRAP_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
     kind: "sandwich",
     cuisine: "American",
     minutes: 20,
-    title: "{sausage:name} in warm {buns:name}[ with {onion:name}]",
+    title: "{sausage:name} in warm buns[ with {onion:name}]",
     slots: {
       sausage: requireMain("hot-dogs @raw-sausage smoked-sausage"),
       buns: requireMain("hot-dog-buns bread-rolls"),
@@ -236,7 +236,7 @@ export const WRAP_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
     steps: [
       `${HOT_OVEN} Brush {falafel} with a little oil.`,
       "Bake for {falafel:roast}, until crisp and hot right through. {salad:cut}.",
-      "[{bread:cook} and fill with|Fill plates with] {falafel+salad}. [Spoon over {sauce=3 tbsp}.]",
+      "[{bread:cook} and fill with|Make a platter of] {falafel+salad}. [Spoon over {sauce=3 tbsp}.]",
     ],
   },
 ]);

@@ -1,15 +1,15 @@
 import type { CookingProfile, ProfileRow } from "./types";
 
 function createBoilingFields(minutes: number): Partial<CookingProfile> {
-  return { boil: minutes, cook: `boil * in salted water for ${minutes} minutes and drain` };
+  return { boil: minutes, start: `boil * in salted water for ${minutes} minutes and drain` };
 }
 
 export const CUPBOARD_PROFILES: ProfileRow[] = [
-  ["@bread", { amount: "2 slice", cook: "toast *" }],
-  ["baguette ciabatta", { amount: "0.25", raw: "split *", cook: "slice and toast *" }],
-  ["@roll croissants", { amount: "1", raw: "split *", cook: "split and toast *" }],
-  ["@flatbread", { amount: "1", cook: "warm * in a dry pan" }],
-  ["corn-tortillas taco-shells", { amount: "3", cook: "warm * in a dry pan" }],
+  ["@bread", { amount: "2 slice", heat: "toast *" }],
+  ["baguette ciabatta", { amount: "0.25", raw: "split *", heat: "slice and toast *" }],
+  ["@roll croissants", { amount: "1", raw: "split *", heat: "split and toast *" }],
+  ["@flatbread", { amount: "1", heat: "warm * in a dry pan" }],
+  ["corn-tortillas taco-shells", { amount: "3", heat: "warm * in a dry pan" }],
   ["@sweet-bakery brownies sandwich", { amount: "1" }],
   ["cake banana-bread cornbread cheesecake fruit-pie cream-pie", { amount: "1 slice" }],
   ["crumpets pancakes waffles cookies rice-cakes", { amount: "2" }],
@@ -22,16 +22,16 @@ export const CUPBOARD_PROFILES: ProfileRow[] = [
   ["@pasta", { amount: "90 g", ...createBoilingFields(10) }],
   ["orzo macaroni tagliatelle", createBoilingFields(8)],
   ["fresh-pasta @filled-pasta", { amount: "150 g", ...createBoilingFields(3) }],
-  ["@noodle", { amount: "75 g", boil: 4, cook: "boil * for 4 minutes, then drain and rinse" }],
+  ["@noodle", { amount: "75 g", boil: 4, start: "boil * for 4 minutes, then drain and rinse" }],
   ["@rice", { amount: "75 g", ...createBoilingFields(12) }],
   ["brown-rice", createBoilingFields(28)],
   ["risotto-rice", createBoilingFields(18)],
-  ["microwave-rice", { amount: "125 g", cook: "heat * as the pack says" }],
+  ["microwave-rice", { amount: "125 g", heat: "heat * as the pack says" }],
   ["@grain", { amount: "70 g", ...createBoilingFields(14) }],
   ["barley farro", createBoilingFields(30)],
-  ["couscous", { cook: "just cover * with boiling water and leave for 5 minutes" }],
+  ["couscous", { start: "just cover * with boiling water and leave for 5 minutes" }],
   ["polenta", { amount: "50 g" }],
-  ["@cooked-starch", { amount: "180 g", cook: "reheat * until steaming hot" }],
+  ["@cooked-starch", { amount: "180 g", heat: "reheat * until steaming hot" }],
   ["cooked-potatoes", { cut: "roughly chop *", fry: 8 }],
   ["@cereal", { amount: "50 g" }],
 
@@ -46,7 +46,7 @@ export const CUPBOARD_PROFILES: ProfileRow[] = [
   ["honey maple-syrup syrup sugar brown-sugar powdered-sugar", { amount: "0.5 tbsp" }],
 
   ["@tomato-base curry-sauce enchilada-sauce alfredo-sauce", { amount: "200 g" }],
-  ["@stock", { amount: "250 ml" }],
+  ["@stock", { amount: "200 ml" }],
   ["stock-cubes vegetable-stock-cubes", { amount: "0.6" }],
   ["@cooking-sauce -curry-sauce -enchilada-sauce -alfredo-sauce", { amount: "1 tbsp" }],
   ["coconut-milk", { amount: "200 ml" }],

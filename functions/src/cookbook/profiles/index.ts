@@ -37,11 +37,12 @@ export function isCountable(food: Food): boolean {
   return countPieces(getProfile(food).amount, 1) !== null;
 }
 
-/** Returns "" when `food` needs no preparation in that style. */
+/** Returns "" when `food` needs no preparation in that style. "cook" is `start` or `heat`. */
 export function getInstruction(food: Food, style: InstructionStyle): string {
   const profile = getProfile(food);
-  const fallback = style === "whole" || style === "cook" ? undefined : profile.cut;
-  return profile[style] ?? fallback ?? "";
+  if (style === "cook") return profile.start ?? profile.heat ?? "";
+  const defaultsToCut = style === "dice" || style === "chunk" || style === "raw";
+  return profile[style] ?? (defaultsToCut ? profile.cut : undefined) ?? "";
 }
 
 export function getCookingMinutes(food: Food, method: CookingMethod): number {

@@ -1,4 +1,13 @@
-const INSTRUCTION_STYLES = ["cut", "dice", "chunk", "raw", "whole", "cook"] as const;
+const INSTRUCTION_STYLES = [
+  "cut",
+  "dice",
+  "chunk",
+  "raw",
+  "whole",
+  "start",
+  "heat",
+  "cook",
+] as const;
 export type InstructionStyle = (typeof INSTRUCTION_STYLES)[number];
 
 const COOKING_METHODS = ["fry", "sear", "boil", "roast"] as const;
@@ -20,8 +29,10 @@ export interface CookingProfile {
   raw?: string;
   /** Preparation for cooking in one piece. */
   whole?: string;
-  /** Complete instruction for a starch or vegetable that is cooked on the side. */
-  cook?: string;
+  /** Complete instruction for a starch that takes long enough to be started first. */
+  start?: string;
+  /** Complete instruction for a starch that is ready in moments. */
+  heat?: string;
   /** Minutes over a medium-high heat, prepared as in `cut`. */
   fry?: number;
   /** Minutes a side in a hot pan, prepared as in `whole`. */

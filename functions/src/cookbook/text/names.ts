@@ -22,7 +22,7 @@ const PROPER_NOUNS =
 
 /** Words for a food's form or cut, which a title leaves out. */
 const LEADING_QUALIFIERS =
-  /^(?:(?:tinned|frozen|cooked|leftover|fresh|raw|ground|minced|diced|chopped|crushed|peeled|boneless|skinless|shredded|grated|sliced|stewing|braising|mixed|plain|natural|flavoured|deli|rotisserie|whole(?! wheat)|baby(?= spinach)|bell|low-fat|semi-skimmed|skim|skimmed|leafy|hard-boiled|microwave|instant) )+/;
+  /^(?:(?:tinned|frozen|cooked|leftover|fresh|raw|ground|minced|diced|chopped|crushed|peeled|boneless|skinless|shredded|grated|sliced|stewing|braising|mixed|plain|natural|flavoured|deli|rotisserie|whole(?! wheat)|baby(?= spinach)|low-fat|semi-skimmed|skim|skimmed|leafy|hard-boiled|microwave|instant) )+(?!meat$)/;
 const TRAILING_QUALIFIERS =
   / (?:breasts?|thigh fillets|thighs|fillets?|tenders|cutlets|mince|slices|on the cob)$|(?<=chilli) peppers?$|(?<=tuna|pork|lamb) (?:steaks?|chops?|tenderloin)$/;
 
@@ -72,8 +72,13 @@ export function shortenLabel(label: string): string {
   return label.replace(LEADING_QUALIFIERS, "").replace(TRAILING_QUALIFIERS, "");
 }
 
+export function getLastWord(name: string): string {
+  return name.slice(name.lastIndexOf(" ") + 1);
+}
+
 export function toSingular(name: string): string {
   if (!name.endsWith("s") || INVARIANT_NAMES.test(name)) return name;
+  if (/(?:cook|brown|smooth)ies$/.test(name)) return name.slice(0, -1);
   return name.endsWith("chillies") ? name.slice(0, -2) : pluralize.singular(name);
 }
 

@@ -1,10 +1,10 @@
-import { getPortionsLeftAfterDish } from "@/domain/foods";
+import { getPortionsLeftAfterDish, isKindOf } from "@/domain/foods";
 import { parseQuantity } from "@/domain/foods/quantity";
 import { getCookingMinutes, getInstruction, getProfile, isCountable } from "../profiles";
 import { isCookingMethod, isInstructionStyle, type InstructionStyle } from "../profiles/types";
 import type { Assignment, Dish, Ingredient, SlotFill } from "../types";
 import { countPieces, formatDuration, formatFoodAmount, formatMeasure } from "./amounts";
-import { shortenLabel, toPlural, toSingular } from "./names";
+import { getLastWord, shortenLabel, toPlural, toSingular } from "./names";
 import { formatList, replacePlaceholders, resolveSections, type Placeholder } from "./template";
 
 interface StepContext {
@@ -15,6 +15,7 @@ interface StepContext {
 }
 
 const DEFINITE_ARTICLE = /^the /;
+const EMPTY_SENTENCE = /(?<=^|\.)\s*(?:Meanwhile, )?\./g;
 const SENTENCE_START = /(?:^|\. )\p{Ll}/gu;
 
 function listFills({ slotKeys, style }: Placeholder, assignment: Assignment): SlotFill[] {
@@ -39,12 +40,24 @@ function getAmount({ ingredient }: SlotFill, placeholder: Placeholder): string {
   return placeholder.amount ?? (placeholder.style === "raw" ? rawAmount : amount);
 }
 
+/** Returns "rice" for "basmati rice", provided that the dish has no other rice. */
+function abbreviateNoun(noun: string, fill: SlotFill, assignment: Assignment): string {
+  const shortNoun = shortenLabel(noun);
+  const lastWord = getLastWord(shortNoun);
+  const family = assignment.filter(({ ingredient: { food } }) =>
+    [lastWord, toPlural(lastWord)].some((familyId) => isKindOf(food, familyId)),
+  );
+  // In the steps, "the sauce" is the one that the cook is making.
+  const isUnambiguous = family.length === 1 && family[0] === fill && lastWord !== "sauce";
+  return isUnambiguous ? lastWord : shortNoun;
+}
+
 /** The first mention of a kept item gives its amount. Every other mention is "the <noun>". */
 function mentionFill(fill: SlotFill, placeholder: Placeholder, context: StepContext): string {
-  const { servings, nounsByFill } = context;
+  const { assignment, servings, nounsByFill } = context;
   const { ingredient, slot, isUsedUp } = fill;
   const earlierNoun = nounsByFill.get(fill);
-  if (earlierNoun) return `the ${shortenLabel(earlierNoun)}`;
+  if (earlierNoun) return `the ${abbreviateNoun(earlierNoun, fill, assignment)}`;
 
   const amount = getAmount(fill, placeholder);
   if (!isUsedUp) {
@@ -104,7 +117,7 @@ function renderPlaceholder(placeholder: Placeholder, context: StepContext): stri
 /** Removes the sentences that rendered as nothing, and capitalises the others. */
 function tidySentences(text: string): string {
   return text
-    .replace(/(?<=^|\.)\s*\./g, "")
+    .replace(EMPTY_SENTENCE, "")
     .replace(/\s+/g, " ")
     .trim()
     .replace(SENTENCE_START, (start) => start.toUpperCase());

@@ -2,7 +2,15 @@ import type { Food } from "@/domain/foods";
 import { isCountable } from "../profiles";
 import { getCookbookFood, getSlotPurchase } from "../slots";
 import type { Assignment, Dish, Ingredient, Slot } from "../types";
-import { capitalizeText, getLabel, listLabels, shortenLabel, toPlural, toSingular } from "./names";
+import {
+  capitalizeText,
+  getLabel,
+  getLastWord,
+  listLabels,
+  shortenLabel,
+  toPlural,
+  toSingular,
+} from "./names";
 import { formatList, replacePlaceholders, resolveSections, type Placeholder } from "./template";
 
 interface TitleFill {
@@ -17,12 +25,8 @@ function getTitleName(food: Food, label: string, style: Placeholder["style"]): s
   if (style === "label") return label;
   const shortName = shortenLabel(label);
   if (style !== "name") return toSingular(shortName);
-  const takesPlural = food.category === "produce" || food.category === "bakery";
-  return takesPlural && isCountable(food) ? toPlural(shortName) : shortName;
-}
-
-function getLastWord(name: string): string | undefined {
-  return name.split(" ").at(-1);
+  const takesPlural = food.category === "produce" && food.name.endsWith("s") && isCountable(food);
+  return takesPlural ? toPlural(shortName) : shortName;
 }
 
 /** Names the foods of the placeholder's first slots. The first of `fills` is never left out. */
