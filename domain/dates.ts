@@ -1,6 +1,7 @@
 import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { formatISO } from "date-fns/formatISO";
+import { isSameYear } from "date-fns/isSameYear";
 import { parseISO } from "date-fns/parseISO";
 import { startOfISOWeek } from "date-fns/startOfISOWeek";
 
@@ -44,4 +45,10 @@ export function getWeekStart(date: LocalDate): LocalDate {
 /** Formats `date` for display in the device's locale. */
 export function formatLocalDate(date: LocalDate, options: Intl.DateTimeFormatOptions): string {
   return parseISO(date).toLocaleDateString(undefined, options);
+}
+
+/** Formats `date` as in "Fri, 8 Jan", adding the year when it differs from that of `today`. */
+export function formatShortDate(date: LocalDate, today: LocalDate): string {
+  const year = isSameYear(parseISO(date), parseISO(today)) ? undefined : "numeric";
+  return formatLocalDate(date, { weekday: "short", day: "numeric", month: "short", year });
 }

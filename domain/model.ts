@@ -101,6 +101,7 @@ export interface FoodItem extends ItemFields {
   portions?: number;
   openedOn?: LocalDate;
   frozenAt?: Timestamp;
+  thawedOn?: LocalDate;
   /** The half-used or frozen item that this one continues. Such an item earns no item point. */
   parentId?: string;
 }
@@ -119,6 +120,8 @@ export interface ScanDraftRow extends ItemFields {
   id: string;
   /** Pantry item that this row is another sighting of; null for a new item. */
   matchedItemId: string | null;
+  /** True when the user says that the row is not `matchedItemId` but another item. */
+  isAdditional: boolean;
 }
 
 /** A scan result that the user has neither saved nor discarded. */

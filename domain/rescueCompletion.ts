@@ -1,11 +1,15 @@
 import { getPortions, getPortionsLeftAfterDish } from "./foods";
 import { isPastDate } from "./freshness";
 import type { Moment } from "./kitchen";
+import { MAX_QUANTITY_LENGTH } from "./limits";
 import { feed } from "./mascot";
 import type { FoodItem, Kitchen, Plan, Rescue } from "./model";
 import { fromCents, sumMoney, toCents } from "./money";
 import { createItemEntry } from "./pantry";
 import { findOpenRescue, getIngredientState, removeOpenRescue } from "./rescues";
+
+const HALF_PREFIX = "½ of ";
+const PART_QUANTITY = "Part used";
 
 export type AmountUsed = "all" | "half" | "none";
 
@@ -95,16 +99,31 @@ function splitItem(
 function halveItem(item: FoodItem, remainderId: string): ItemSplit {
   const totalCents = toCents(item.estValue);
   const rescuedCents = Math.floor(totalCents / 2);
+  const half = {
+    ...item,
+    quantity: halveQuantity(item.quantity),
+    portions: Math.ceil(getPortions(item) / 2),
+  };
   return {
-    rescued: { ...item, estValue: fromCents(rescuedCents) },
+    rescued: { ...half, estValue: fromCents(rescuedCents) },
     remaining: {
-      ...item,
+      ...half,
       id: remainderId,
       parentId: item.id,
       estValue: fromCents(totalCents - rescuedCents),
-      portions: Math.ceil(getPortions(item) / 2),
     },
   };
+}
+
+/** Quantities are free text, so a half is described and not computed. */
+function halveQuantity(quantity: string): string {
+  const description = `${HALF_PREFIX}${quantity}`;
+  const isReadable =
+    quantity !== "" &&
+    !quantity.startsWith(HALF_PREFIX) &&
+    quantity !== PART_QUANTITY &&
+    description.length <= MAX_QUANTITY_LENGTH;
+  return isReadable ? description : PART_QUANTITY;
 }
 
 function markPlanDayCooked(plan: Plan | null, rescueId: string): Plan | null {

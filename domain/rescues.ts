@@ -1,7 +1,9 @@
 import type { LocalDate } from "./dates";
+import { isAllowedByPreferences } from "./foods";
 import { isPastDate } from "./freshness";
-import type { ItemStatus, Kitchen, Rescue } from "./model";
+import type { FoodItem, ItemStatus, Kitchen, Rescue } from "./model";
 import { findItem, findItemEntry } from "./pantry";
+import { toPantryEntry, type PantryEntry } from "./wire";
 
 const MAX_OPEN_RESCUES = 20;
 
@@ -30,4 +32,33 @@ export function removeOpenRescue(kitchen: Kitchen, rescueId: string): Kitchen {
 export function storeOpenRescue(kitchen: Kitchen, rescue: Rescue): Kitchen {
   const { openRescues } = removeOpenRescue(kitchen, rescue.id);
   return { ...kitchen, openRescues: [...openRescues, rescue].slice(-MAX_OPEN_RESCUES) };
+}
+
+/** Whether every ingredient of `rescue` is still active, in date, and requested or allowed by the diet. */
+export function isRescueCookable(kitchen: Kitchen, rescue: Rescue, today: LocalDate): boolean {
+  return rescue.ingredients.every(({ id }) => {
+    const item = findItem(kitchen, id);
+    return item !== undefined && isCookable(item, kitchen, today, rescue.requestedIds);
+  });
+}
+
+/** Returns the pantry to send to the server. The diet is applied here and never leaves the phone. */
+export function listCookableEntries(
+  kitchen: Kitchen,
+  today: LocalDate,
+  requestedIds: readonly string[] = [],
+): PantryEntry[] {
+  return kitchen.items
+    .filter((item) => isCookable(item, kitchen, today, requestedIds))
+    .map(toPantryEntry);
+}
+
+function isCookable(
+  item: FoodItem,
+  { preferences }: Kitchen,
+  today: LocalDate,
+  requestedIds: readonly string[],
+): boolean {
+  if (isPastDate(item, today)) return false;
+  return requestedIds.includes(item.id) || isAllowedByPreferences(item, preferences);
 }

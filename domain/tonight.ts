@@ -2,7 +2,7 @@ import { toLocalDate, type LocalDate } from "./dates";
 import { findItemFood, isAllowedByPreferences } from "./foods";
 import { AMBER_MAX_DAYS, filterDueWithin, sortByExpiry } from "./freshness";
 import type { FoodItem, Kitchen, Rescue } from "./model";
-import { getIngredientState } from "./rescues";
+import { isRescueCookable } from "./rescues";
 
 /** Bounds the catalogue lookups that Home makes at launch. */
 const MAX_CANDIDATE_COUNT = 12;
@@ -14,9 +14,9 @@ type TonightProposal =
 /** Proposes today's latest unfinished rescue, or else the most valuable of the soonest items. */
 export function getTonightProposal(kitchen: Kitchen, today: LocalDate): TonightProposal | null {
   const rescue = kitchen.openRescues.findLast(
-    ({ createdAt, itemIds }) =>
-      toLocalDate(new Date(createdAt)) >= today &&
-      itemIds.every((id) => getIngredientState(kitchen, id, today) === "active"),
+    (candidate) =>
+      toLocalDate(new Date(candidate.createdAt)) >= today &&
+      isRescueCookable(kitchen, candidate, today),
   );
   if (rescue) return { kind: "open-rescue", rescue };
 

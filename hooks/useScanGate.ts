@@ -3,7 +3,6 @@ import { router } from "expo-router";
 import { useKitchen } from "@/context/KitchenContext";
 import { getScansLeft } from "@/domain/device";
 
-import { openPaywall } from "./navigation";
 import { useAiConsent } from "./useAiConsent";
 import { useToday } from "./useClock";
 import { useIsPro } from "./useIsPro";
@@ -11,7 +10,9 @@ import { useIsPro } from "./useIsPro";
 interface ScanGate {
   /** Null for subscribers. */
   scansLeft: number | null;
-  /** Opens an unsaved result, the Consent screen, the Paywall or the Scan screen, in that order. */
+  /** The screen that the user must pass before scanning, if any. */
+  blockingPath: "/scan-result" | "/consent" | "/paywall" | null;
+  /** Opens `blockingPath`, or else the Scan screen. */
   startScan(): void;
 }
 
@@ -22,13 +23,23 @@ export function useScanGate(): ScanGate {
   const allowance = useKitchen((kitchen) => kitchen.scanAllowance);
   const hasDraft = useKitchen((kitchen) => kitchen.scanDraft !== null);
   const scansLeft = isPro ? null : getScansLeft(allowance, today);
+  const blockingPath = getBlockingPath(hasDraft, hasConsent, scansLeft);
 
   function startScan() {
-    if (hasDraft) router.navigate("/scan-result");
-    else if (!hasConsent) router.navigate({ pathname: "/consent", params: { intent: "scan" } });
-    else if (scansLeft === 0) openPaywall("scan");
-    else router.navigate("/scan");
+    router.navigate(
+      blockingPath ? { pathname: blockingPath, params: { intent: "scan" } } : "/scan",
+    );
   }
 
-  return { scansLeft, startScan };
+  return { scansLeft, blockingPath, startScan };
+}
+
+function getBlockingPath(
+  hasDraft: boolean,
+  hasConsent: boolean,
+  scansLeft: number | null,
+): ScanGate["blockingPath"] {
+  if (hasDraft) return "/scan-result";
+  if (!hasConsent) return "/consent";
+  return scansLeft === 0 ? "/paywall" : null;
 }

@@ -15,6 +15,8 @@ export const sizes = {
   illustration: 160,
   itemRow: 62,
   minInputWidth: 64,
+  stepMarker: 30,
+  countdownRing: 112,
   stripe: 5,
   swipeAction: 100,
   recipeCard: 150,

@@ -30,3 +30,5 @@ export const CLOSING_ACTIONS: Record<ClosingStatus, ClosingAction> = {
     fill: "drawer",
   },
 };
+
+export const CLOSING_STATUSES = Object.keys(CLOSING_ACTIONS) as ClosingStatus[];

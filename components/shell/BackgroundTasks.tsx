@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 
 import { useServices } from "@/context/ServicesContext";
+import { useEntitlementSync } from "@/hooks/paywall/useEntitlementSync";
 import { useHasLaunched } from "@/hooks/useHasLaunched";
 import { useSignIn } from "@/hooks/useSignIn";
 
@@ -16,6 +17,7 @@ function RunningTasks() {
     void crashReporter.startReporting();
   }, [crashReporter]);
   useSignIn();
+  useEntitlementSync();
 
   return null;
 }

@@ -7,8 +7,8 @@ import { buildKitchen } from "../support/builders";
 
 export { expect, readKitchen };
 
-/** Chromium logs this for each refused or offline request, which several journeys cause on purpose. */
-const FAILED_REQUEST_MESSAGE = /^Failed to load resource/;
+/** Chromium's own messages for a refused or offline request, and for haptics before the first tap. */
+const BROWSER_MESSAGE = /^(Failed to load resource|Blocked call to navigator\.vibrate)/;
 
 /** Fails any test in which the page throws or logs an error. */
 export const test = base.extend({
@@ -16,7 +16,7 @@ export const test = base.extend({
     const errors = [];
     page.on("pageerror", (error) => errors.push(error.message));
     page.on("console", (message) => {
-      if (message.type() === "error" && !FAILED_REQUEST_MESSAGE.test(message.text()))
+      if (message.type() === "error" && !BROWSER_MESSAGE.test(message.text()))
         errors.push(message.text());
     });
     await runTest(page);

@@ -1,0 +1,1 @@
+export { FreezerScreen as default } from "@/components/freezer/FreezerScreen";

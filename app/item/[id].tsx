@@ -1,0 +1,1 @@
+export { ItemDetail as default } from "@/components/item/ItemDetail";
