@@ -1,11 +1,10 @@
-import { openURL } from "expo-linking";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/Row";
 import { Touchable } from "@/components/ui/Touchable";
 import { useServices } from "@/context/ServicesContext";
-import { useToast } from "@/context/ToastContext";
+import { useOpenUrl } from "@/hooks/useOpenUrl";
 import { spacing } from "@/styles/metrics";
 
 export function LegalLinks() {
@@ -19,11 +18,9 @@ export function LegalLinks() {
 }
 
 function LegalLink({ label, url }: { label: string; url: string }) {
-  const showToast = useToast();
-  const openLink = () =>
-    openURL(url).catch(() => showToast({ tone: "error", message: `Couldn't open ${url}` }));
+  const openUrl = useOpenUrl();
   return (
-    <Touchable role="link" onPress={openLink} style={styles.link}>
+    <Touchable role="link" onPress={() => openUrl(url)} style={styles.link}>
       <AppText variant="captionBold" color="primary">
         {label}
       </AppText>

@@ -1,14 +1,12 @@
 import { router, useLocalSearchParams } from "expo-router";
 
-import { CurrentPip } from "@/components/mascot/CurrentPip";
+import { PipEmptyState } from "@/components/shell/PipEmptyState";
 import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
 import { useServices } from "@/context/ServicesContext";
 import { useToast } from "@/context/ToastContext";
 import { goBack, type PaywallIntent } from "@/hooks/navigation";
 import { useProActivation } from "@/hooks/paywall/useProActivation";
 import { useIsPro } from "@/hooks/useIsPro";
-import { sizes } from "@/styles/metrics";
 
 import { PaywallFrame } from "./PaywallFrame";
 import { SubscriptionOffer } from "./SubscriptionOffer";
@@ -33,8 +31,8 @@ export function PaywallScreen() {
   if (isPro) {
     return (
       <PaywallFrame action={<Button label="Continue" onPress={resumeIntent} />}>
-        <EmptyState
-          illustration={<CurrentPip size={sizes.illustration} mood="delighted" />}
+        <PipEmptyState
+          mood="delighted"
           title="You have Crispling Pro"
           message="Everything is unlocked. You can manage your subscription in Settings."
         />
@@ -45,8 +43,8 @@ export function PaywallScreen() {
   if (!billing) {
     return (
       <PaywallFrame action={<Button label="Carry on for free" onPress={goBack} />}>
-        <EmptyState
-          illustration={<CurrentPip size={sizes.illustration} mood="curious" />}
+        <PipEmptyState
+          mood="curious"
           title="Subscriptions are not available"
           message="Crispling Pro can't be bought in this version. Your daily scan, your pantry and every rescue are free."
         />

@@ -1,16 +1,15 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { CurrentPip } from "@/components/mascot/CurrentPip";
+import { PipEmptyState } from "@/components/shell/PipEmptyState";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
 import { Notice } from "@/components/ui/Notice";
 import { Spinner } from "@/components/ui/Spinner";
 import { useBillingPlans } from "@/hooks/paywall/useBillingPlans";
 import { useCheckout } from "@/hooks/paywall/useCheckout";
 import type { Billing } from "@/services/billing";
-import { sizes, spacing } from "@/styles/metrics";
+import { spacing } from "@/styles/metrics";
 
 import { BillingPlanOption } from "./BillingPlanOption";
 import { CheckoutNotice } from "./CheckoutNotice";
@@ -53,13 +52,13 @@ export function SubscriptionOffer({ billing, intent }: SubscriptionOfferProps) {
     );
     return (
       <PaywallFrame notice={notice} action={confirmButton}>
-        <EmptyState
-          illustration={<CurrentPip size={sizes.illustration} mood="curious" />}
+        <PipEmptyState
+          mood="curious"
           title="Your purchase is safe"
           message="The store has your subscription. Confirm it to unlock Pro; you won't be charged again."
         >
           {restoreButton}
-        </EmptyState>
+        </PipEmptyState>
       </PaywallFrame>
     );
   }

@@ -1,9 +1,6 @@
-import { Platform } from "react-native";
-
+import { STORE_NAME } from "@/components/settings/appStore";
 import { formatCount } from "@/domain/text";
 import type { BillingPlan } from "@/services/billing";
-
-const STORE_NAME = Platform.OS === "ios" ? "App Store" : "Google Play";
 
 export function formatPrice({ priceLabel, period }: BillingPlan): string {
   return `${priceLabel} a ${period}`;
@@ -22,6 +19,6 @@ export function formatRenewalTerms(plan: BillingPlan): string {
   const firstCharge = plan.trialDays > 0 ? "when the trial ends" : "today";
   return (
     `You pay ${plan.priceLabel} ${firstCharge}, and it renews every ${plan.period} until you cancel. ` +
-    `Cancel in your ${STORE_NAME} subscriptions, at least a day before the next payment.`
+    `Cancel in ${STORE_NAME} at least a day before the next payment.`
   );
 }
