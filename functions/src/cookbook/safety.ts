@@ -25,7 +25,7 @@ const HIGH_TEMPERATURE_MEAT_IDS = new Set(
 /** An allowlist, so that a food added to the catalogue is not served raw by default. */
 const READY_TO_EAT_IDS = new Set(
   selectFoodIds([
-    `@salad-leaf @salad-vegetable @tomato @avocado @soft-herb @spring-onion @cabbage spinach
+    `@salad-leaf @salad-vegetable @tomato @avocado @soft-herb @spring-onion @cabbage spinach kale
     bell-peppers zucchini fennel snap-peas canned-corn carrots baby-carrots kohlrabi daikon jicama
     celery-root onions red-onions shallots garlic ginger chili-peppers jalapenos`,
     `@berry -frozen-fruit -frozen-berries @banana @orchard-fruit @stone-fruit @tropical-fruit @melon

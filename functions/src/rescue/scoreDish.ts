@@ -9,11 +9,13 @@ export interface Candidate {
 
 const WEIGHTS = {
   requestedAsMain: 3,
-  requestedAsRequired: 1.5,
-  requestedInTitle: 2,
+  requestedAsRequired: 2,
+  requestedInTitle: 5,
   /** For another item that expires today and is used up as a main component. */
   urgentItem: 3,
   supportingItem: 0.6,
+  /** Favours a dish with a character of its own over one that accepts almost anything. */
+  requiredSlot: 0.7,
   dinner: 1.5,
   longLifeItemUsedUp: -0.8,
   /** For a required main component with no portions at all; proportional to the shortfall. */
@@ -55,6 +57,7 @@ export function scoreDish({ dish, fills, title }: Candidate, servings: number): 
     ...requested.map((fill) => scoreRequestedFill(fill, title)),
     ...supporting.map((fill) => scoreSupportingFill(fill) + scoreShortfall(fill, servings)),
     Math.min(supporting.length, MAX_SUPPORTING_ITEMS) * WEIGHTS.supportingItem,
+    dish.slots.filter((slot) => slot.min > 0).length * WEIGHTS.requiredSlot,
     dish.meal === "dinner" ? WEIGHTS.dinner : 0,
     dish.minutes * WEIGHTS.perMinute,
   ];

@@ -12,7 +12,7 @@ import {
   SWEETENERS,
   SYRUPS,
 } from "./foodGroups";
-import { BUTTER_OR_OIL, MODERATE_OVEN } from "./phrases";
+import { BUTTER_OR_OIL, HEAT_SIDE, MODERATE_OVEN, SERVE_WITH_SIDE } from "./phrases";
 
 export const BREAKFAST_DISHES = defineDishes({ meal: "breakfast", type: "recipe", kind: "sweet" }, [
   {
@@ -200,6 +200,27 @@ export const BREAKFAST_DISHES = defineDishes({ meal: "breakfast", type: "recipe"
       "Rinse {flavour}, cut up roughly and put in a large jug.",
       "Boil {=400 ml} water, pour it over and steep for 5 minutes.",
       "Strain into mugs[, stir in {sweet}] and top up with hot water if it is too strong.",
+    ],
+  },
+
+  {
+    id: "turkish-eggs",
+    kind: "eggs",
+    cuisine: "Turkish",
+    minutes: 10,
+    title: "Turkish {eggs:name} on {yogurt:name}",
+    slots: {
+      yogurt: requireMain("greek-yogurt yogurt quark"),
+      eggs: requireMain("eggs"),
+      garlic: allowAccent("garlic"),
+      spice: allowAccent("paprika chili-flakes harissa"),
+      butter: allowAccent("butter"),
+      side: allowMain([SAVOURY_BREAD, "pita-bread"]),
+    },
+    steps: [
+      "{garlic:raw}. Beat {yogurt} with [{garlic} and ]a good pinch of salt, and spread over plates.",
+      `Fry {eggs} in ${BUTTER_OR_OIL} over a medium heat for 4 minutes, until set, and lay on top. ${HEAT_SIDE}`,
+      `[Sizzle {spice} in the pan for a few seconds.] Spoon the hot fat over {eggs}. ${SERVE_WITH_SIDE}`,
     ],
   },
 ]);

@@ -113,7 +113,7 @@ export const COLD_SALAD_DISHES = defineDishes({ meal: "lunch", type: "combo", ki
     minutes: 10,
     title: "Crunchy {veg+fruit} salad",
     slots: {
-      veg: requireMain(["@cabbage", CARROTS, "kohlrabi celery-root daikon jicama fennel"], 2),
+      veg: requireMain(["@cabbage", CARROTS, "kale kohlrabi celery-root daikon jicama fennel"], 2),
       fruit: allowMain("apples"),
       dressing: allowAccent([MAYONNAISE, COOL_TOPPINGS, "vinaigrette"]),
       herb: allowAccent("parsley dill chives green-onions"),

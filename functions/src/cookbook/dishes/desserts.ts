@@ -2,19 +2,15 @@ import { allowAccent, allowMain, defineDishes, requireAccent, requireMain } from
 import {
   BAKING_FRUIT,
   BUTTER,
+  DESSERT_TOPPINGS,
   FLOUR,
   FRESH_BERRIES,
-  NUTS,
   POURING_CREAM,
   SUGAR,
-  SWEETENERS,
   SYRUPS,
   WHITE_RICE,
 } from "./foodGroups";
-import { BUTTER_OR_OIL, HOT_OVEN, LOW_OVEN, MODERATE_OVEN } from "./phrases";
-
-const DESSERT_TOPPINGS =
-  "@plain-yogurt heavy-cream cream light-cream creme-fraiche mascarpone custard ice-cream";
+import { LOW_OVEN, MODERATE_OVEN } from "./phrases";
 
 export const DESSERT_DISHES = defineDishes({ meal: "dessert", type: "recipe", kind: "sweet" }, [
   {
@@ -34,90 +30,6 @@ export const DESSERT_DISHES = defineDishes({ meal: "dessert", type: "recipe", ki
       `${MODERATE_OVEN} {fruit:chunk}. Put {fruit} in a baking dish with [{spice} and ]a splash of water.`,
       "Rub {butter=30 g} into {flour=50 g} with your fingertips, then stir in {sugar=25 g} and a pinch of salt.",
       "Scatter over the fruit and bake for 35 minutes, until golden and bubbling. [Serve with {topping}.]",
-    ],
-  },
-  {
-    id: "compote",
-    cuisine: "French",
-    minutes: 10,
-    title: "Warm {fruit} compote[ with {topping:name}]",
-    slots: {
-      fruit: requireMain([BAKING_FRUIT, "mangoes"], 2),
-      sweet: allowAccent(SWEETENERS),
-      spice: allowAccent("cinnamon vanilla-extract"),
-      topping: allowMain([DESSERT_TOPPINGS, "flavored-yogurt rice-pudding ricotta quark"]),
-    },
-    steps: [
-      "{fruit:chunk}. Put {fruit+sweet+spice} in a small pan with {=1 tbsp} water.",
-      "Cover and simmer over a medium-low heat for {fruit:boil}, until soft and juicy.",
-      "[Spoon over {topping}.|Eat warm, or chill and use within three days.]",
-    ],
-  },
-  {
-    id: "poached-sharp-fruit",
-    cuisine: "British",
-    minutes: 15,
-    title: "Sweet poached {fruit:name}",
-    slots: {
-      fruit: requireMain("rhubarb quince cranberries"),
-      sweet: requireAccent([SUGAR, SYRUPS]),
-      topping: allowMain(DESSERT_TOPPINGS),
-    },
-    steps: [
-      "{fruit:cut}. Dissolve {sweet=2 tbsp} in {=75 ml} water over a medium heat.",
-      "Add {fruit}, cover and simmer gently for {fruit:boil}, until tender.",
-      "Cool a little in the pan and serve with the juices[ and {topping}].",
-    ],
-  },
-  {
-    id: "caramelised-fruit",
-    cuisine: "French",
-    minutes: 10,
-    title: "Pan-caramelised {fruit:name}[ with {topping:name}]",
-    slots: {
-      fruit: requireMain("bananas apples pears peaches nectarines plums apricots figs pineapple"),
-      butter: allowAccent(BUTTER),
-      sweet: allowAccent(SWEETENERS),
-      topping: allowMain([DESSERT_TOPPINGS, "pancakes waffles"]),
-      nuts: allowAccent(NUTS),
-    },
-    steps: [
-      `{fruit:cut}. Heat ${BUTTER_OR_OIL} in a frying pan over a medium-high heat.`,
-      "Fry for {fruit:fry}, turning once, until golden. [Add {sweet} and bubble for 1 minute.]",
-      "Add a tiny pinch of salt and serve warm[, with {topping+nuts}].",
-    ],
-  },
-  {
-    id: "roast-fruit",
-    cuisine: "Italian",
-    minutes: 20,
-    title: "Jammy roast {fruit:name}[ with {topping:name}]",
-    slots: {
-      fruit: requireMain("@stone-fruit grapes pears strawberries", 2),
-      sweet: allowAccent(SYRUPS),
-      topping: allowMain([DESSERT_TOPPINGS, "ricotta"]),
-    },
-    steps: [
-      `${HOT_OVEN} {fruit:cut}.`,
-      "Spread in a snug baking dish with [{sweet} and ]a splash of water. Roast for {fruit:roast}, until slumped and sticky.",
-      "Serve warm with the juices[ and {topping}].",
-    ],
-  },
-  {
-    id: "grilled-citrus",
-    cuisine: "American",
-    minutes: 10,
-    title: "Grilled {fruit:name}[ with {sweet+topping:name}]",
-    slots: {
-      fruit: requireMain("@sweet-citrus"),
-      sweet: allowAccent([SYRUPS, "brown-sugar"]),
-      spice: allowAccent("cinnamon"),
-      topping: allowMain("@plain-yogurt mascarpone"),
-    },
-    steps: [
-      "Heat the grill to high. Peel {fruit}, cut into thick rounds and lay on a foil-lined tray.",
-      "[Top with {sweet+spice}.] Grill for 5 minutes, until hot and caught at the edges.",
-      "Serve warm with the juices[ and {topping}].",
     ],
   },
   {

@@ -104,3 +104,5 @@ export const TABLE_FRUIT = [
   SOFT_FRUIT,
   "@orchard-fruit @tropical-fruit @melon @grape @sweet-citrus pomegranate fruit-salad",
 ];
+export const DESSERT_TOPPINGS =
+  "@plain-yogurt heavy-cream cream light-cream creme-fraiche mascarpone custard ice-cream";

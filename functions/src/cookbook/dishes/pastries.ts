@@ -168,7 +168,7 @@ export const PASTRY_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind
     kind: "sweet",
     cuisine: "French",
     minutes: 35,
-    title: "Free-form {fruit} tart",
+    title: "Free-form tart of {fruit:name}",
     slots: {
       pastry: requireMain("puff-pastry pie-crust"),
       fruit: requireMain(BAKING_FRUIT, 2),

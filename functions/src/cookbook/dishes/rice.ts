@@ -179,7 +179,7 @@ export const RICE_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
     kind: "bowl",
     cuisine: "Mexican",
     minutes: 20,
-    title: "{meat+beans} burrito bowls",
+    title: "{beans+meat} burrito bowls",
     slots: {
       beans: requireMain(DARK_BEANS),
       side: requireMain([SIDE_RICE, "quinoa"]),
@@ -211,25 +211,6 @@ export const RICE_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
       "Simmer {lentils} in {=400 ml} water for 15 minutes. Add {rice+spice} with a good pinch of salt, cover and cook on low for 15 minutes.",
       "Meanwhile, {onion:cut} and fry in {=1.5 tbsp} oil over a medium heat for 20 minutes, until deep brown.",
       `Fold half {onion} and all the oil through the pot and pile the rest on top. ${FINISH_WITH_HERB} [Serve with {yogurt}.]`,
-    ],
-  },
-  {
-    id: "kedgeree",
-    cuisine: "British",
-    minutes: 25,
-    title: "{fish} kedgeree",
-    slots: {
-      fish: requireMain("smoked-fish cooked-fish cooked-salmon smoked-salmon canned-salmon"),
-      rice: requireMain(["basmati-rice", WHITE_RICE]),
-      eggs: requireAccent("eggs"),
-      spice: requireAccent(CURRY_SPICES),
-      veg: allowMain([PEAS, "spinach leeks onions"], 2),
-      herb: allowAccent("parsley cilantro"),
-    },
-    steps: [
-      "{rice:cook}. Meanwhile, boil {eggs=1} for 9 minutes, then cool, peel and quarter.",
-      `{veg+fish:cut}. Warm ${EXTRA_OIL} over a medium heat. [Fry {veg} for {veg:fry}.] Stir in {spice} for 1 minute.`,
-      `Fold in {rice+fish} and heat for 4 minutes, until steaming. Top with {eggs}. ${FINISH_WITH_HERB}`,
     ],
   },
   {

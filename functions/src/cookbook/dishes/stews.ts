@@ -16,7 +16,6 @@ import {
   PASTA,
   PASTA_CHEESE,
   POURING_CREAM,
-  PRAWNS,
   ROASTING_HERBS,
   SAUCE_HERBS,
   SAVOURY_BREAD,
@@ -26,7 +25,6 @@ import {
   SUMMER_VEGETABLES,
   SWEET_ROOTS,
   TOMATO_BASE,
-  WHITE_FISH,
   WHITE_POTATOES,
   WHITE_RICE,
 } from "./foodGroups";
@@ -44,7 +42,7 @@ export const STEW_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
     id: "mince-and-beans",
     cuisine: "Tex-Mex",
     minutes: 40,
-    title: "Tex-Mex {mince+beans} pot",
+    title: "Tex-Mex {mince:name} with {beans:name}",
     slots: {
       mince: requireMain(MINCE),
       beans: requireMain(["kidney-beans", DARK_BEANS]),
@@ -159,26 +157,6 @@ export const STEW_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
     ],
   },
   {
-    id: "fish-stew",
-    cuisine: "Spanish",
-    minutes: 25,
-    title: "Spanish-style {fish} stew",
-    slots: {
-      fish: requireMain([WHITE_FISH, PRAWNS, "@raw-shellfish"]),
-      tomato: requireMain([TOMATO_BASE, "@tomato"]),
-      veg: allowMain([ONIONS, "fennel bell-peppers celery"], 2),
-      garlic: allowAccent(GARLIC),
-      spice: allowAccent("paprika"),
-      herb: allowAccent("parsley basil"),
-      side: allowMain(SAVOURY_BREAD),
-    },
-    steps: [
-      `{veg+garlic+tomato:cut}. Warm ${EXTRA_OIL} in a wide pan over a medium heat[ and soften {veg} for {veg:fry}].`,
-      "Add {garlic+spice+tomato} with salt and {=100 ml} water. Simmer for 10 minutes. {fish:cut}.",
-      `Slip in {fish}, cover and simmer gently for {fish:boil}, until opaque. ${FINISH_WITH_HERB} ${SERVE_WITH_SIDE}`,
-    ],
-  },
-  {
     id: "ratatouille",
     cuisine: "French",
     minutes: 40,
@@ -251,26 +229,6 @@ export const STEW_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
       `{veg:cut}. Brown {meatballs+veg} in ${OIL} over a medium-high heat for 8 minutes, shaking the pan.`,
       `Add [{sauce} and ]{=50 ml} water, cover and simmer on low for 12 minutes. ${COOK_SIDE}`,
       `Cut one open to check that no pink is left, and taste the sauce for salt. ${SERVE_WITH_SIDE}`,
-    ],
-  },
-  {
-    id: "mince-cabbage-pan",
-    cuisine: "Polish",
-    minutes: 30,
-    title: "Braised {cabbage:name} with {mince:name}",
-    slots: {
-      mince: requireMain([MINCE, "@raw-sausage smoked-sausage"]),
-      cabbage: requireMain("cabbage napa-cabbage sauerkraut"),
-      onion: allowAccent(ONIONS),
-      tomato: allowMain(TOMATO_BASE),
-      spice: allowAccent("paprika"),
-      cream: allowAccent(COOL_TOPPINGS),
-      side: allowMain([WHITE_RICE, SAVOURY_BREAD]),
-    },
-    steps: [
-      `{cabbage+onion+mince:cut}. Brown {mince+onion} in ${OIL} over a medium-high heat for {mince+onion:fry}.`,
-      `Add {cabbage+spice+tomato} with {=50 ml} water. Cover and cook on low for 18 minutes, until soft. ${COOK_SIDE}`,
-      `Taste for salt[ and top with {cream=2 tbsp}]. Serve hot[, with {side}].`,
     ],
   },
 ]);

@@ -86,7 +86,7 @@ export const STIR_FRY_DISHES = defineDishes({ meal: "dinner", type: "recipe", ki
     kind: "rice",
     cuisine: "Korean",
     minutes: 20,
-    title: "Korean-style {mince} bowls",
+    title: "Korean-style {mince+topping} rice bowls",
     slots: {
       mince: requireMain(MINCE),
       side: requireMain(SIDE_RICE),
@@ -146,7 +146,7 @@ export const STIR_FRY_DISHES = defineDishes({ meal: "dinner", type: "recipe", ki
     kind: "noodles",
     cuisine: "Indonesian",
     minutes: 15,
-    title: "Satay {noodles:name} with {meat+veg:name}",
+    title: "Nutty {noodles:name} with {meat+veg:name}",
     slots: {
       noodles: requireMain("@noodle"),
       peanut: requireAccent("peanut-butter peanut-sauce"),

@@ -151,7 +151,7 @@ export const WRAP_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
     id: "spiced-patties",
     cuisine: "Turkish",
     minutes: 25,
-    title: "Turkish-style {mince} patties with {side:name}",
+    title: "Turkish-style spiced {mince:name} with {side:name}",
     slots: {
       mince: requireMain(["ground-lamb", MINCE]),
       side: requireMain([FLATBREADS, GRAINS]),
@@ -173,7 +173,7 @@ export const WRAP_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
     minutes: 20,
     title: "Homemade {mince} burgers",
     slots: {
-      mince: requireMain(MINCE),
+      mince: requireMain(`${MINCE} -ground-chicken`),
       buns: requireMain(BURGER_BUNS),
       cheese: allowAccent(MELTING_CHEESE),
       topping: allowMain(BURGER_TOPPINGS, 2),

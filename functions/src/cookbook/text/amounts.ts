@@ -56,6 +56,13 @@ export function formatMeasure(amount: string, servings: number): string | null {
   return `${count} ${count === 1 ? unit : toPlural(unit)}`;
 }
 
+/** Returns a measure or a count of pieces, without the food; null when `amount` has no number. */
+export function formatBareAmount(amount: string, servings: number): string | null {
+  const pieceCount = countPieces(amount, servings);
+  if (pieceCount === null) return formatMeasure(amount, servings);
+  return pieceCount < 1 ? "half of one" : String(pieceCount);
+}
+
 /** Returns a food with its scaled amount: "150 g rice", "half an onion", "4 slices of bread". */
 export function formatFoodAmount(label: string, amount: string, servings: number): string {
   const measure = formatMeasure(amount, servings);

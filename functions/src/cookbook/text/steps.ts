@@ -3,7 +3,13 @@ import { parseQuantity } from "@/domain/foods/quantity";
 import { getCookingMinutes, getInstruction, getProfile, isCountable } from "../profiles";
 import { isCookingMethod, isInstructionStyle, type InstructionStyle } from "../profiles/types";
 import type { Assignment, Dish, Ingredient, SlotFill } from "../types";
-import { countPieces, formatDuration, formatFoodAmount, formatMeasure } from "./amounts";
+import {
+  countPieces,
+  formatBareAmount,
+  formatDuration,
+  formatFoodAmount,
+  formatMeasure,
+} from "./amounts";
 import { getLastWord, shortenLabel, toPlural, toSingular } from "./names";
 import { formatList, replacePlaceholders, resolveSections, type Placeholder } from "./template";
 
@@ -71,7 +77,7 @@ function mentionFill(fill: SlotFill, placeholder: Placeholder, context: StepCont
   const needsMeasure =
     placeholder.amount !== undefined ||
     (slot.part === "accent" && getPortionsLeftAfterDish(ingredient.entry, servings) > 0);
-  const measure = needsMeasure ? formatMeasure(amount, servings) : null;
+  const measure = needsMeasure ? formatBareAmount(amount, servings) : null;
   return measure ? `the ${noun} (about ${measure})` : `the ${noun}`;
 }
 

@@ -14,7 +14,6 @@ import {
   ROASTING_VEGETABLES,
   SALAD_CHEESE,
   SALAD_LEAVES,
-  SAVOURY_BREAD,
   SAVOURY_MILK,
   STEW_ROOTS,
   VINEGAR,
@@ -23,18 +22,15 @@ import {
 } from "./foodGroups";
 import {
   BUTTER_OR_OIL,
-  COOK_SIDE,
-  DRESS_WITH_CITRUS,
   EXTRA_OIL,
   FINISH_WITH_CHEESE,
   FINISH_WITH_CITRUS,
   FINISH_WITH_HERB,
   HOT_OVEN,
-  MODERATE_OVEN,
   OIL,
 } from "./phrases";
 
-export const VEGETABLE_DISHES = defineDishes({ meal: "side", type: "recipe", kind: "vegetables" }, [
+export const SIDE_DISHES = defineDishes({ meal: "side", type: "recipe", kind: "vegetables" }, [
   {
     id: "roast-vegetables",
     cuisine: "Home",
@@ -83,7 +79,7 @@ export const VEGETABLE_DISHES = defineDishes({ meal: "side", type: "recipe", kin
     minutes: 10,
     title: "[{garlic:if}Garlicky|Just-wilted] {greens:name}",
     slots: {
-      greens: requireMain("@cooking-greens arugula watercress", 2),
+      greens: requireMain("@cooking-greens arugula watercress salad-greens radicchio", 2),
       garlic: allowAccent(GARLIC),
       chilli: allowAccent(CHILLI),
       citrus: allowAccent("lemons"),
@@ -219,36 +215,6 @@ export const VEGETABLE_DISHES = defineDishes({ meal: "side", type: "recipe", kin
       `${HOT_OVEN} Halve and deseed {squash} and rub with oil and salt.`,
       "Roast cut side down for 40 minutes, until tender.",
       `Rake into strands with a fork and toss with [{sauce}|a little oil]. ${FINISH_WITH_CHEESE}`,
-    ],
-  },
-  {
-    id: "charred-relish",
-    kind: "dip",
-    cuisine: "Mexican",
-    minutes: 15,
-    title: "Charred {veg} relish",
-    slots: {
-      veg: requireMain("chili-peppers jalapenos green-onions tomatillos", 2),
-      citrus: allowAccent("@sour-citrus"),
-      herb: allowAccent("cilantro"),
-    },
-    steps: [
-      "Trim and rinse {veg}. Cook whole in a dry pan over a high heat for 8 minutes, turning, until soft and blackened in spots.",
-      `Chop finely[ with {herb}] and stir in ${DRESS_WITH_CITRUS}.`,
-      "Spoon a little over anything savoury. Keep the rest in the fridge and use within three days.",
-    ],
-  },
-  {
-    id: "roast-garlic",
-    kind: "dip",
-    cuisine: "French",
-    minutes: 45,
-    title: "Sweet roasted {garlic:name}",
-    slots: { garlic: requireMain("garlic"), side: allowMain(SAVOURY_BREAD) },
-    steps: [
-      `${MODERATE_OVEN} Trim the tips off {garlic}, drizzle with oil and seal in foil.`,
-      `Roast for 40 minutes, until golden and soft. ${COOK_SIDE}`,
-      "Squeeze from the skins and crush with a pinch of salt. [Spread over {side}.|Stir into tonight's cooking.] Chill any that is left and use within three days.",
     ],
   },
   {

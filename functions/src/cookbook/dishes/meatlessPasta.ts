@@ -1,0 +1,221 @@
+import { allowAccent, allowMain, defineDishes, requireAccent, requireMain } from "../defineDishes";
+import {
+  BULB_ONIONS,
+  CHILLI,
+  COOKING_CREAM,
+  GARLIC,
+  GREENS,
+  ITALIAN_HERBS,
+  PASTA,
+  PASTA_CHEESE,
+  PEAS,
+  SUMMER_VEGETABLES,
+  TOMATO_BASE,
+} from "./foodGroups";
+import {
+  BOIL_PASTA,
+  BUTTER_OR_OIL,
+  EXTRA_OIL,
+  FINISH_WITH_CHEESE,
+  FINISH_WITH_CITRUS,
+  FINISH_WITH_HERB,
+  OIL,
+} from "./phrases";
+
+export const MEATLESS_PASTA_DISHES = defineDishes(
+  { meal: "dinner", type: "recipe", kind: "pasta" },
+  [
+    {
+      id: "fresh-tomato-pasta",
+      cuisine: "Italian",
+      minutes: 20,
+      title: "{pasta:name} with jammy {tomato+herb:name}",
+      slots: {
+        tomato: requireMain("cherry-tomatoes tomatoes"),
+        pasta: requireMain(PASTA),
+        garlic: allowAccent(GARLIC),
+        herb: allowAccent(ITALIAN_HERBS),
+        cheese: allowAccent("mozzarella burrata feta @hard-cheese"),
+      },
+      steps: [
+        `{tomato+garlic:cut}. Cook {tomato+garlic} in ${EXTRA_OIL} with a good pinch of salt over a medium heat for 12 minutes, pressing with a spoon, until jammy.`,
+        "Meanwhile, boil {pasta} in salted water for {pasta:boil}. Save a mug of the water, then drain.",
+        `Toss {pasta} in the sauce with a splash of the saved water. ${FINISH_WITH_CHEESE} ${FINISH_WITH_HERB}`,
+      ],
+    },
+    {
+      id: "vegetable-tomato-pasta",
+      cuisine: "Italian",
+      minutes: 25,
+      title: "{veg} {pasta:name} in red sauce",
+      slots: {
+        veg: requireMain([SUMMER_VEGETABLES, "@mushroom fennel vegetables"], 2),
+        pasta: requireMain(PASTA),
+        tomato: requireMain(TOMATO_BASE),
+        garlic: allowAccent(GARLIC),
+        herb: allowAccent(ITALIAN_HERBS),
+        cheese: allowAccent([PASTA_CHEESE, "mozzarella feta"]),
+      },
+      steps: [
+        `{veg+garlic:cut}. Fry {veg} in ${EXTRA_OIL} over a medium-high heat for {veg:fry}, until golden.`,
+        "Add {garlic+tomato}, season with salt and simmer gently for 12 minutes. Meanwhile, {pasta:cook}.",
+        `Toss {pasta} through the sauce. ${FINISH_WITH_CHEESE} ${FINISH_WITH_HERB}`,
+      ],
+    },
+    {
+      id: "greens-pasta",
+      cuisine: "Italian",
+      minutes: 20,
+      title: "{pasta:name} with [{garlic:if}garlicky|sizzled] {veg:name}",
+      slots: {
+        veg: requireMain([
+          "broccoli broccolini cauliflower zucchini asparagus brussels-sprouts cabbage arugula",
+          GREENS,
+        ]),
+        pasta: requireMain(PASTA),
+        cheese: requireAccent([PASTA_CHEESE, "feta goat-cheese"]),
+        garlic: allowAccent(GARLIC),
+        chilli: allowAccent(CHILLI),
+        citrus: allowAccent("lemons"),
+      },
+      steps: [
+        `{veg+garlic+chilli:cut}. ${BOIL_PASTA}`,
+        `Meanwhile, fry {veg} in ${EXTRA_OIL} with a pinch of salt over a medium-high heat for {veg:fry}, until tender. [Add {garlic+chilli} for the last minute.]`,
+        `Toss in {pasta} with enough saved water to make it glossy. ${FINISH_WITH_CITRUS} ${FINISH_WITH_CHEESE}`,
+      ],
+    },
+    {
+      id: "creamy-vegetable-pasta",
+      cuisine: "Italian",
+      minutes: 20,
+      title: "Silky {veg} {pasta:name}",
+      slots: {
+        veg: requireMain(
+          ["mushrooms @mushroom leeks zucchini asparagus spinach broccoli", PEAS],
+          2,
+        ),
+        pasta: requireMain("tagliatelle @pasta @filled-pasta"),
+        cream: requireMain([COOKING_CREAM, "ricotta alfredo-sauce"]),
+        garlic: allowAccent(GARLIC),
+        cheese: allowAccent("@hard-cheese blue-cheese"),
+        herb: allowAccent("parsley chives basil tarragon herbs"),
+      },
+      steps: [
+        `{veg+garlic:cut}. ${BOIL_PASTA}`,
+        `Meanwhile, fry {veg} in ${OIL} with a pinch of salt over a medium-high heat for {veg:fry}. Turn the heat to low and stir in {garlic+cream}.`,
+        `Fold in {pasta}, adding saved water until the sauce clings. ${FINISH_WITH_CHEESE} ${FINISH_WITH_HERB}`,
+      ],
+    },
+    {
+      id: "crisp-gnocchi",
+      cuisine: "Italian",
+      minutes: 20,
+      title: "Golden pan-fried {pasta:name}[ with {veg:name}]",
+      slots: {
+        pasta: requireMain("gnocchi @filled-pasta"),
+        veg: allowMain("cherry-tomatoes mushrooms spinach zucchini asparagus", 2),
+        butter: allowAccent("butter"),
+        sage: allowAccent("sage thyme"),
+        cheese: allowAccent(PASTA_CHEESE),
+      },
+      steps: [
+        "{veg:cut}. {pasta:cook} well.",
+        `Fry {pasta+sage} in ${BUTTER_OR_OIL} over a medium-high heat for 5 minutes, turning once, until golden.`,
+        `[Add {veg} and cook for {veg:fry}.] Season with salt and tip into bowls. ${FINISH_WITH_CHEESE}`,
+      ],
+    },
+
+    {
+      id: "lemon-pasta",
+      cuisine: "Italian",
+      minutes: 15,
+      title: "Zesty {pasta:name} with {citrus+cream:name}",
+      slots: {
+        pasta: requireMain("spaghetti @pasta"),
+        citrus: requireMain("lemons"),
+        cream: requireMain([COOKING_CREAM, "ricotta butter"]),
+        cheese: allowAccent("@hard-cheese"),
+        herb: allowAccent(ITALIAN_HERBS),
+      },
+      steps: [
+        BOIL_PASTA,
+        "Meanwhile, zest and squeeze {citrus=0.5}. Warm {cream} with the zest over a low heat for 2 minutes.",
+        `Toss in {pasta} with enough saved water to make it silky, then add salt and juice to taste. ${FINISH_WITH_CHEESE} ${FINISH_WITH_HERB}`,
+      ],
+    },
+    {
+      id: "cheese-pasta",
+      cuisine: "Italian",
+      minutes: 15,
+      title: "Glossy {pasta:name} with {butter+cheese:name}",
+      slots: {
+        pasta: requireMain("spaghetti @pasta"),
+        cheese: requireMain(
+          "@hard-cheese ricotta cottage-cheese quark goat-cheese feta cream-cheese",
+        ),
+        butter: allowMain("butter"),
+        pepper: allowAccent("black-pepper"),
+        herb: allowAccent("parsley chives basil"),
+      },
+      steps: [
+        BOIL_PASTA,
+        `Meanwhile, warm ${BUTTER_OR_OIL}[ with {pepper}] in a wide pan over a low heat. {cheese:cut}.`,
+        `Off the heat, toss in {pasta} and {cheese}, adding saved water until creamy. ${FINISH_WITH_HERB}`,
+      ],
+    },
+    {
+      id: "herb-pasta",
+      cuisine: "Italian",
+      minutes: 15,
+      title: "{pasta:name} with pounded {herb+nuts:name}",
+      slots: {
+        pasta: requireMain("@pasta gnocchi"),
+        herb: requireMain("basil parsley herbs arugula watercress"),
+        nuts: allowAccent("pine-nuts walnuts almonds cashews sunflower-seeds"),
+        garlic: allowAccent("garlic"),
+        cheese: allowAccent("@hard-cheese"),
+      },
+      steps: [
+        BOIL_PASTA,
+        "{garlic:raw}. {cheese:cut}. Pound or blend {herb+nuts+garlic+cheese} with {=2 tbsp} oil and a good pinch of salt.",
+        "Off the heat, toss with {pasta} and a splash of the saved water.",
+      ],
+    },
+    {
+      id: "garlic-oil-pasta",
+      cuisine: "Italian",
+      minutes: 15,
+      title: "Midnight {pasta:name} with {garlic+chilli:name}",
+      slots: {
+        pasta: requireMain("spaghetti tagliatelle pasta penne"),
+        garlic: requireMain("garlic"),
+        chilli: allowAccent(CHILLI),
+        herb: allowAccent("parsley"),
+        cheese: allowAccent("@hard-cheese"),
+      },
+      steps: [
+        BOIL_PASTA,
+        "Meanwhile, thinly slice {garlic=3 clove}. {chilli:cut}. Cook {garlic+chilli} in {=2 tbsp} oil over a low heat for 4 minutes, until pale gold.",
+        `Toss in {pasta} with a good splash of the saved water until glossy. ${FINISH_WITH_HERB} ${FINISH_WITH_CHEESE}`,
+      ],
+    },
+    {
+      id: "red-sauce-pasta",
+      cuisine: "Italian",
+      minutes: 20,
+      title: "{pasta:name} al pomodoro[ with {herb+cheese:name}]",
+      slots: {
+        pasta: requireMain("@pasta @filled-pasta"),
+        tomato: requireMain(TOMATO_BASE),
+        onion: allowAccent([BULB_ONIONS, "garlic"]),
+        cheese: allowMain([PASTA_CHEESE, "mozzarella burrata"]),
+        herb: allowMain("basil"),
+      },
+      steps: [
+        `Warm ${EXTRA_OIL} over a medium heat. [{onion:dice} and soften for {onion:fry}.] Add {tomato} with a pinch of salt and simmer for 12 minutes.`,
+        "Meanwhile, {pasta:cook}.",
+        `Turn {pasta} in the sauce until well coated. ${FINISH_WITH_CHEESE} ${FINISH_WITH_HERB}`,
+      ],
+    },
+  ],
+);
