@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { Linking, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { CurrentPip } from "@/components/mascot/CurrentPip";
 import { Screen } from "@/components/shell/Screen";
@@ -16,6 +16,7 @@ import { goBack } from "@/hooks/navigation";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useIsCompact } from "@/hooks/useIsCompact";
 import { useKitchenUpdate } from "@/hooks/useKitchenUpdate";
+import { useOpenUrl } from "@/hooks/useOpenUrl";
 import { sizes, spacing } from "@/styles/metrics";
 
 /** With `?intent=scan`, Allow continues to the Scan screen. Every other answer goes back. */
@@ -24,6 +25,7 @@ export function ConsentScreen() {
   const { aiProviderName, privacyUrl } = useServices().config;
   const storeThumbnails = useKitchen((kitchen) => kitchen.device.storeThumbnails);
   const updateKitchen = useKitchenUpdate();
+  const openUrl = useOpenUrl();
   const isCompact = useIsCompact();
 
   const [saveAnswer] = useAsyncAction(async (isGranted: boolean) => {
@@ -52,22 +54,20 @@ export function ConsentScreen() {
       <View style={styles.intro}>
         {!isCompact && <CurrentPip size={sizes.illustration} mood="curious" />}
         <Heading variant={isCompact ? "title" : "hero"} isCentered>
-          May we read your food photos?
+          May Crispling read your food photos?
         </Heading>
-        {!isCompact && (
-          <AppText isCentered>One photo lists your food and shows what to eat first.</AppText>
-        )}
+        {!isCompact && <AppText isCentered>One photo shows you what to eat first.</AppText>}
       </View>
       <Card style={styles.card}>
         <Disclosure
           icon="camera"
           title={`Photos go to ${aiProviderName}`}
-          text="This outside AI service analyses each photo that you scan, and no others."
+          text="This outside AI service analyses only the photos that you scan."
         />
         <Disclosure
           icon="restaurant"
           title="So do food names"
-          text="When you ask for a recipe, it gets the names and amounts of food in your pantry."
+          text="For recipes, it gets your foods, their amounts and days left."
         />
         <Disclosure
           icon="image"
@@ -83,7 +83,7 @@ export function ConsentScreen() {
           label="Privacy policy"
           icon="open-outline"
           variant="text"
-          onPress={() => Linking.openURL(privacyUrl)}
+          onPress={() => openUrl(privacyUrl)}
         />
       </Card>
       <AppText variant="caption" color="textSecondary" isCentered>
