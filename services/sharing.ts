@@ -5,28 +5,29 @@ import { EXPORT_DIRECTORY_NAME } from "./fileCache";
 
 /** The system share sheet. */
 export interface Sharing {
-  /** Shares the temporary PNG at `uri` under `fileName`. */
-  shareImage(fileName: string, uri: string): Promise<void>;
+  /** `dataUri` holds a base64 PNG. */
+  shareImage(fileName: string, dataUri: string): Promise<void>;
   shareCsv(fileName: string, content: string): Promise<void>;
 }
 
 export const deviceSharing: Sharing = {
-  async shareImage(fileName, uri) {
-    const capturedFile = new File(uri);
-    const file = writeExportFile(fileName, await capturedFile.bytes());
-    capturedFile.delete();
+  async shareImage(fileName, dataUri) {
+    const file = createExportFile(fileName);
+    file.write(dataUri.slice(dataUri.indexOf(",") + 1), { encoding: "base64" });
     await shareAsync(file.uri, { mimeType: "image/png", UTI: "public.png" });
   },
 
   async shareCsv(fileName, content) {
-    const file = writeExportFile(fileName, content);
+    const file = createExportFile(fileName);
+    // Encoded here, so that no native string conversion can drop the byte order mark.
+    file.write(new TextEncoder().encode(content));
     await shareAsync(file.uri, { mimeType: "text/csv", UTI: "public.comma-separated-values-text" });
   },
 };
 
-function writeExportFile(fileName: string, content: string | Uint8Array): File {
+/** The file outlives the share sheet, because the receiving app may read it later. */
+function createExportFile(fileName: string): File {
   const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, fileName);
   file.create({ intermediates: true, overwrite: true });
-  file.write(content);
   return file;
 }
