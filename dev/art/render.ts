@@ -4,7 +4,8 @@ import path from "node:path";
 import { chromium } from "@playwright/test";
 import { build } from "esbuild";
 
-const ROOT_DIRECTORY = path.resolve(__dirname, "../..");
+import { ROOT_DIRECTORY } from "../launcher/paths";
+import { findChromium } from "../launcher/prerequisites";
 
 async function bundlePage(): Promise<string> {
   const { outputFiles } = await build({
@@ -21,7 +22,7 @@ async function bundlePage(): Promise<string> {
 
 async function renderImages(): Promise<void> {
   const script = await bundlePage();
-  const browser = await chromium.launch({ executablePath: "/usr/bin/chromium" });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage();
     page.on("pageerror", console.error);
