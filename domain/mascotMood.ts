@@ -3,6 +3,7 @@ import { AMBER_MAX_DAYS, getDaysLeft } from "./freshness";
 import { MAX_DAYS_LEFT } from "./limits";
 import { getRunningStreak, isFedToday } from "./mascot";
 import type { FoodItem, Kitchen, Mascot } from "./model";
+import { toMidSentenceCase } from "./text";
 import { listRescueCandidates } from "./tonight";
 
 export const MOODS = [
@@ -52,7 +53,7 @@ function getScanRemark({ items, mascot }: Kitchen, today: LocalDate, hour: numbe
 
 function getItemRemark(item: FoodItem, mascot: Mascot, today: LocalDate, hour: number): Remark {
   const daysLeft = getDaysLeft(item, today);
-  const name = formatNameInSentence(item.name);
+  const name = toMidSentenceCase(item.name);
 
   // Late evening is the last chance for an item that expires today, so it overrides sleep.
   if (daysLeft === 0 && hour >= SLEEP_END_HOUR) {
@@ -70,10 +71,4 @@ function getItemRemark(item: FoodItem, mascot: Mascot, today: LocalDate, hour: n
   return daysLeft <= AMBER_MAX_DAYS
     ? { mood: "hungry", line: `I'm peckish. Shall we rescue the ${name}?` }
     : { mood: "hungry", line: `No rush today. Fancy using the ${name}?` };
-}
-
-/** Lowercases a sentence-case `name`. A name with other capitals, such as "BBQ sauce", is kept. */
-function formatNameInSentence(name: string): string {
-  const tail = name.slice(1);
-  return tail === tail.toLowerCase() ? name.toLowerCase() : name;
 }

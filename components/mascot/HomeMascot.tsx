@@ -53,7 +53,9 @@ export function HomeMascot() {
   if (kitchen.items.length === 0) {
     return (
       <View style={styles.column}>
-        <SpeechBubble line={line} tailEdge="bottom" {...bubbleAction} />
+        <View style={appearance.stage === 1 && styles.seedBubble}>
+          <SpeechBubble line={line} tailEdge="bottom" {...bubbleAction} />
+        </View>
         <InteractivePip {...appearance} mood={mood} size={pipSizes.empty} />
         <View style={{ width: PIP_SIZES.regular.empty }}>{meter}</View>
       </View>
@@ -73,6 +75,8 @@ export function HomeMascot() {
 
 const styles = StyleSheet.create({
   column: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.sm },
+  // The Seed leaves the top of its canvas empty, so its bubble overlaps that area.
+  seedBubble: { zIndex: 1, marginBottom: -spacing.xl },
   row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
   details: { flex: 1, gap: spacing.sm },
   meter: { justifyContent: "center" },

@@ -117,6 +117,17 @@ test("a subscriber's cosmetic shows on Home after a restart", async ({ page }) =
   await expect(getPip(page, /Wearing: Chef's hat/)).toBeVisible();
 });
 
+test("subscribing keeps the try-on and releases the banked stage", async ({ page }) => {
+  const kitchen = buildKitchen({ mascot: { feedPoints: 80, stage: 3 } });
+  await openApp(page, { url: "/mascot", kitchen });
+  await page.getByRole("radio", { name: "Scarf" }).click();
+  await getButton(page, "Keep the scarf with Pro").click();
+  await getButton(page, "Start free trial").click();
+  await getButton(page, "Continue").click();
+  await expect(getPip(page, /^Pip the Bloom.*Wearing: Scarf/)).toBeVisible();
+  expect((await readKitchen(page)).mascot).toMatchObject({ stage: 4, cosmeticId: "scarf" });
+});
+
 test.describe("idle motion", () => {
   test("stops in the background", async ({ page }) => {
     await openApp(page);
