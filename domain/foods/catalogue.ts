@@ -44,18 +44,16 @@ export function getFoods(ids: readonly string[]): Food[] {
 }
 
 /** Returns `food` followed by every food that it is a kind of, nearest first. */
-export function listLineage(food: Food): Food[] {
+export const listLineage = createLazyMap((food: Food): readonly Food[] => {
   const lineage = new Set([food]);
   // A Set's iterator also visits the members that are added during iteration.
   for (const member of lineage) getFoods(member.familyIds).forEach((family) => lineage.add(family));
   return [...lineage];
-}
+});
 
 /** Returns true when `food` is the food `familyId` or a kind of it, as cheddar is of "cheese". */
 export function isKindOf(food: Food, familyId: string): boolean {
-  return (
-    food.id === familyId || getFoods(food.familyIds).some((family) => isKindOf(family, familyId))
-  );
+  return listLineage(food).some((member) => member.id === familyId);
 }
 
 /** Returns true when one food is the other or a kind of it. */

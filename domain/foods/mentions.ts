@@ -2,6 +2,7 @@
 import { getFood } from "./catalogue";
 import { findPhrases, type Phrase } from "./phrases";
 import type { Food } from "./types";
+import { isCutWord } from "./vocabulary";
 import { createWordTest, toWords } from "./words";
 
 const CLAUSE_SEPARATORS = /[.,;:!?()\n–—]/;
@@ -19,8 +20,8 @@ const isKitchenWord = createWordTest(`
   vinaigrette pancakes crepes croutons custard milkshake lassi`);
 
 /** Usually a verb; a food only after a determiner or preposition: "serve on toast". */
-const isUsuallyVerb = createWordTest("toast roll wrap mince pickle chip spice date");
-const isNounMarker = createWordTest("the a some each your of on onto with into over");
+const isUsuallyVerb = createWordTest("toast roll wrap mince pickle chip crisps spice date");
+const isNounMarker = createWordTest("the a some each your of on onto with over");
 
 /** Usually a food; a verb only before its object: "squash the tomatoes". */
 const isSometimesVerb = createWordTest("squash cream ice");
@@ -37,6 +38,7 @@ function isIngredient(food: Food): boolean {
 function resolveMention(phrase: Phrase, words: readonly string[]): Food | undefined {
   const { food, text, start, end } = phrase;
   if (isKitchenWord(text)) return undefined;
+  if (isCutWord(text) && words[start - 1] === "into") return undefined;
   if (isUsuallyVerb(text) && !isNounMarker(words[start - 1])) return undefined;
   if (isSometimesVerb(text) && isObjectMarker(words[end])) return undefined;
   const context = words.slice(Math.max(0, start - SEASONING_CONTEXT_WORDS), start);

@@ -11,7 +11,10 @@ export interface NameProfile {
   lineage: readonly Food[];
   /** Other foods in the name: strawberries, in "Strawberry jam". */
   flavors: readonly Food[];
-  /** Stated values by attribute. Two items differ if they state different values for one. */
+  /**
+   * Stated values by attribute; a variety is keyed by its food's id. Two items differ if they
+   * state different values for one attribute.
+   */
   attributes: ReadonlyMap<string, string>;
   words: readonly string[];
   /** `words` without packaging, amounts and other neutral words. */
@@ -43,8 +46,16 @@ const CHEESE_IDS_BY_CUT = new Map([
   ["sliced", "sliced-cheese"],
 ]);
 
+/** Foods that are often reported under a vaguer name, though they are not a kind of that food. */
+const VAGUER_IDS_BY_ID = new Map([
+  ["noodle-dish", ["cooked-noodles"]],
+  ["pasta-dish", ["cooked-pasta"]],
+  ["prosciutto", ["ham"]],
+  ["rice-dish", ["cooked-rice"]],
+]);
+
 function listPossibleReadings(food: Food, { head, words }: ParsedName): Food[] {
-  const lineage = listLineage(food);
+  const lineage = [...listLineage(food), ...getFoods(VAGUER_IDS_BY_ID.get(food.id) ?? [])];
   if (head && food.id === "flavored-yogurt") return [...lineage, head.food];
   if (!isKindOf(food, "cheese")) return lineage;
   return [...lineage, ...getFoods(words.flatMap((word) => CHEESE_IDS_BY_CUT.get(word) ?? []))];

@@ -1,11 +1,13 @@
 /** Finds the food that an item's name refers to. No match is preferred to a doubtful one. */
-import { getFood, isKindOf } from "./catalogue";
+import { getFood, isKindOf, isMeatOrFish } from "./catalogue";
 import { findCommonFamily, findStarchDish, isSweetFlavor, resolveCompound } from "./compounds";
+import { createLazyMap } from "./lazy";
 import { findPhrases, type Phrase } from "./phrases";
 import type { Food } from "./types";
 import { applyVariant, isVariantWord } from "./variants";
 import {
   isColorWord,
+  isCutWord,
   isLeadingHead,
   isNeutralWord,
   isNonFoodWord,
@@ -13,12 +15,9 @@ import {
   isRawWord,
   isStandaloneAlias,
   isThawedWord,
-  isWeakHead,
   NON_FOOD_ENDING,
 } from "./vocabulary";
 import { toOrderedWords } from "./wordOrder";
-
-const MAX_CACHED_NAMES = 10_000;
 
 /** Products whose flavour is often typed last: "Yogurt strawberry". */
 const FLAVORED_PRODUCT_IDS = ["yogurt", "ice-cream", "jam", "drinks", "plant-milk"];
@@ -33,7 +32,7 @@ export interface ParsedName {
 }
 
 function isDescriptiveWord(word: string): boolean {
-  return isNeutralWord(word) || isColorWord(word) || isVariantWord(word);
+  return isNeutralWord(word) || isColorWord(word) || isCutWord(word) || isVariantWord(word);
 }
 
 function isInPhrase(index: number, phrases: readonly Phrase[]): boolean {
@@ -67,8 +66,7 @@ function selectHead(
   const previous = phrases.at(-2);
   if (!previous) return { head: last };
   const isAlternative = subject[previous.end] === "or" && previous.food.role === last.food.role;
-  const isCutOfPrevious = isWeakHead(last.text) && previous.end === last.start;
-  if (isAlternative || isCutOfPrevious) return { head: previous, modifier: phrases.at(-3) };
+  if (isAlternative) return { head: previous };
   const isTrailingFlavor =
     isSweetFlavor(last.food) && FLAVORED_PRODUCT_IDS.some((id) => isKindOf(previous.food, id));
   return isTrailingFlavor ? { head: previous, modifier: last } : { head: last, modifier: previous };
@@ -94,37 +92,37 @@ function resolveFood(name: ParsedName): Pick<ParsedName, "food" | "head"> | unde
   const baseFood = dish || (modifier ? combineFoods(modifier.food, head.food) : head.food);
   if (!baseFood) return undefined;
 
-  // A weak head can also be a variant marker: "Veal mince", "Chicken leftovers".
-  const namingPhrases = subjectPhrases.filter((phrase) => !isWeakHead(phrase.text));
   const listModifiers = (start: number) =>
-    subject.filter((_, index) => index >= start && !isInPhrase(index, namingPhrases));
+    subject.filter((_, index) => index >= start && !isInPhrase(index, subjectPhrases));
   const modifiers = [...listModifiers(0), ...listPackagingMarkers(description.join(" "))];
   const localStart = modifier && !isKindOf(modifier.food, baseFood.id) ? modifier.end : 0;
   return { food: applyVariant(baseFood, modifiers, listModifiers(localStart)), head };
 }
 
-function parseUncachedName(text: string): ParsedName {
-  const words = toOrderedWords(text);
+/** Returns true when `phrase` only describes the food before it: "Veal mince", "Rice leftovers". */
+function describesPrevious(phrase: Phrase, previous: Phrase | undefined): boolean {
+  if (previous?.end !== phrase.start) return false;
+  const isProtein = isMeatOrFish(previous.food) || previous.food.role === "plant-protein";
+  return phrase.text === "leftovers" || (isProtein && isCutWord(phrase.text));
+}
+
+function findNamingPhrases(words: readonly string[]): Phrase[] {
   const isRaw = words.some(isRawWord);
   const isThawed = words.some(isThawedWord);
-  const phrases = findPhrases(
+  return findPhrases(
     words,
     ({ form }) => !(isRaw && form === "cooked") && !(isThawed && form === "frozen"),
-  );
+  ).filter((phrase, index, phrases) => !describesPrevious(phrase, phrases[index - 1]));
+}
+
+function parseUncachedName(text: string): ParsedName {
+  const words = toOrderedWords(text);
+  const phrases = findNamingPhrases(words);
   const name = { words, phrases };
   if (words.some((word, index) => isNonFoodWord(word) && !isInPhrase(index, phrases))) return name;
-  const fallback = words.includes("leftover") && !isRaw ? { food: getFood("leftovers") } : {};
+  const fallback =
+    words.includes("leftover") && !words.some(isRawWord) ? { food: getFood("leftovers") } : {};
   return { ...name, ...(resolveFood(name) ?? fallback) };
 }
 
-const parsedNames = new Map<string, ParsedName>();
-
-export function parseName(name: string): ParsedName {
-  let parsed = parsedNames.get(name);
-  if (!parsed) {
-    if (parsedNames.size >= MAX_CACHED_NAMES) parsedNames.clear();
-    parsed = parseUncachedName(name);
-    parsedNames.set(name, parsed);
-  }
-  return parsed;
-}
+export const parseName = createLazyMap(parseUncachedName);

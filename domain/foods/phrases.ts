@@ -54,7 +54,7 @@ function findPhraseEndingAt(words: readonly string[], end: number, accepts: Food
   for (let start = Math.max(0, end - MAX_PHRASE_WORDS); start < end; start++) {
     const text = words.slice(start, end).join(" ");
     const entry = findPhraseEntry(text);
-    if (entry && accepts(entry.food)) return { ...entry, text, start, end };
+    if (entry && accepts(entry.food)) return { text, start, end, ...entry };
   }
   return undefined;
 }

@@ -1,4 +1,5 @@
 /** One portion is one person's share of a food in one dish: 2 eggs, 75 g of rice. */
+import { isFreshProduce } from "./catalogue";
 import { PORTION_SIZES, type PortionSize } from "./data/portionSizes";
 import { findItemFood } from "./findFood";
 import { parseQuantity } from "./quantity";
@@ -13,6 +14,7 @@ interface PortionedItem extends NamedItem {
 const MAX_BARE_PACK_COUNT = 6;
 
 const MAX_PORTIONS = 999;
+const SHORT_LIFE_MAX_DAYS = 7;
 
 function getPortionSize(item: NamedItem): PortionSize {
   const food = findItemFood(item);
@@ -53,18 +55,27 @@ export function getPortions(item: PortionedItem): number {
   return estimateStock(item.quantity, getPortionSize(item)).portions;
 }
 
+/** A cook uses a whole pack of short-lived produce rather than leave half a dish's worth. */
+function isRemnant(item: PortionedItem, portionsLeft: number, servings: number): boolean {
+  if (item.portions !== undefined || portionsLeft > servings / 2) return false;
+  const food = findItemFood(item);
+  if (!food || !isFreshProduce(food) || food.role === "aromatic") return false;
+  return Object.values(food.shelfDays).every((days) => days <= SHORT_LIFE_MAX_DAYS);
+}
+
 /**
  * Returns the portions of `item` that a dish for `servings` people leaves; 0 means used up.
  * A dish takes whole packs of a single-use food, and `servings` portions of any other.
  */
 export function getPortionsLeftAfterDish(item: PortionedItem, servings: number): number {
   const size = getPortionSize(item);
-  if (!size.isSingleUse) return Math.max(0, getPortions(item) - servings);
+  const portionsLeft = Math.max(0, getPortions(item) - servings);
+  if (!size.isSingleUse) return isRemnant(item, portionsLeft, servings) ? 0 : portionsLeft;
 
   const stock = estimateStock(item.quantity, size);
   if (stock.packCount === 1) return 0;
   const portionsPerPack = stock.portions / stock.packCount;
   const packsLeft =
     Math.round(getPortions(item) / portionsPerPack) - Math.ceil(servings / portionsPerPack);
-  return Math.max(0, Math.round(packsLeft * portionsPerPack));
+  return Math.min(portionsLeft, Math.round(Math.max(0, packsLeft) * portionsPerPack));
 }

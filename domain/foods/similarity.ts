@@ -25,6 +25,8 @@ function scoreKind(specific: NameProfile, general: NameProfile): number {
   const { food } = specific;
   const family = general.food;
   if (!food || !family || !specific.lineage.includes(family)) return 0;
+  // A named variety is not vague: "Sprite" is a soda, but not the cola.
+  if (general.attributes.has(family.id)) return 0;
   // A tub of cream cheese is never reported as just "Cheese".
   if (food.role === "soft-cheese") return 0;
   const needsSharedWord = BROAD_FAMILY_IDS.includes(family.id) || food.form !== family.form;

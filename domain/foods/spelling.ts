@@ -60,7 +60,7 @@ function isMisspelling(typed: string, expected: string): boolean {
   );
 }
 
-function correctWord(word: string): string[] {
+const correctWord = createLazyMap((word: string): string[] => {
   if (isNeutralWord(word) || isCatalogueWord(word) || isVariantWord(word) || isNonFoodWord(word))
     return [word];
   // Phrases are candidates too, since an omitted space is one edit: "creamcheese".
@@ -68,7 +68,7 @@ function correctWord(word: string): string[] {
   const candidates = [...getCatalogueWords(word.charAt(0)), ...phrases];
   const [correction, ...others] = candidates.filter((expected) => isMisspelling(word, expected));
   return correction && others.length === 0 ? correction.split(" ") : [word];
-}
+});
 
 /** Rejoins split words ("butter milk") and replaces each word that misspells exactly one other. */
 export function correctSpelling(words: readonly string[]): string[] {

@@ -1,8 +1,10 @@
 import { listFoods } from "./catalogue";
 import { COMMON_FOOD_IDS } from "./data/commonFoods";
 import { createLazy } from "./lazy";
+import { findPhraseEntry } from "./phrases";
+import { correctSpelling } from "./spelling";
 import type { Food } from "./types";
-import { foldText } from "./words";
+import { foldText, toWords } from "./words";
 
 export interface FoodSuggestion {
   /** The name or alias that matched, in sentence case. */
@@ -49,13 +51,23 @@ function rankEntry({ searchText, rank }: SearchEntry, queryText: string): number
   return searchText.startsWith(queryText) ? rank : rank + LATER_WORD_PENALTY;
 }
 
-/** Returns up to `limit` distinct foods with a word that starts with `query`, best first. */
+function suggestCorrection(query: string): FoodSuggestion[] {
+  const food = findPhraseEntry(correctSpelling(toWords(query)).join(" "))?.food;
+  return food ? [{ name: food.name, food }] : [];
+}
+
+/**
+ * Returns up to `limit` distinct foods with a word that starts with `query`, best first. If there
+ * are none, it returns the food that `query` misspells.
+ */
 export function suggestFoods(query: string, limit: number): FoodSuggestion[] {
   const queryText = toSearchText(query);
   if (queryText === "") return [];
   const matches = getSearchEntries()
     .filter((entry) => entry.searchText.includes(queryText))
     .sort((first, second) => rankEntry(first, queryText) - rankEntry(second, queryText));
+
+  if (matches.length === 0) return suggestCorrection(query).slice(0, limit);
 
   const suggestions = new Map<Food, FoodSuggestion>();
   for (const { name, food } of matches) {

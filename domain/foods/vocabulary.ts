@@ -61,8 +61,8 @@ export const NON_FOOD_ENDING =
 /** An alias that names its food only when no other word qualifies it: "Pop", not "Cake pop". */
 export const isStandaloneAlias = createWordTest("pop meal rose port sub sole goat dough");
 
-/** A food word that only describes the cut or state of a food named before it: "Salmon steak". */
-export const isWeakHead = createWordTest("steak mince meat wings ribs drumsticks leftovers fruit");
+/** A food on its own, but only a cut after the name of a meat or fish: "Salmon steak". */
+export const isCutWord = createWordTest("steak mince meat wings ribs drumsticks");
 
 /** A food whose name is usually followed by its style: "Quiche Lorraine", "Salsa roja". */
 export const isLeadingHead = createWordTest(`

@@ -20,6 +20,7 @@ const REWRITES: [pattern: RegExp, replacement: string][] = [
 const CANONICAL_WORDS = new Map(
   Object.entries({
     bbq: "barbecue",
+    cantelope: "cantaloupe",
     chile: "chili",
     chilli: "chili",
     chilly: "chili",
@@ -34,6 +35,7 @@ const CANONICAL_WORDS = new Map(
     frzn: "frozen",
     grnd: "ground",
     halves: "half",
+    humus: "hummus",
     leaves: "leaf",
     loaves: "loaf",
     n: "and",

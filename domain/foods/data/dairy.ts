@@ -111,7 +111,7 @@ export const DAIRY: FoodGroup[] = [
       ["Half and half", { days: { usdaId: 13, fridge: 3, frozen: 120 } }],
       ["Clotted cream", { role: "none", days: { fridge: 7, opened: 3, frozen: 90 } }],
       [
-        "Sour cream, soured cream, crema, smetana, schmand, sour creme",
+        "Sour cream, soured cream, crema, smetana, schmand",
         { familyIds: [], freezing: "splits", days: { fridge: 10, opened: 7 } },
       ],
       ["Crème fraîche", { familyIds: [], freezing: "splits", days: { fridge: 10, opened: 5 } }],

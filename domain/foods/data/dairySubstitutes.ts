@@ -13,7 +13,7 @@ export const DAIRY_SUBSTITUTES: FoodGroup[] = [
     },
     rows: [
       [
-        "Plant milk, vegan milk, hemp milk, pea milk, nut milk, alpro",
+        "Plant milk, vegan milk, nut milk, alpro: hemp milk; pea milk",
         {
           allergens: ["soy", "tree-nut", "gluten"],
           familyIds: [],

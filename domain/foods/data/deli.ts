@@ -82,7 +82,7 @@ export const DELI: FoodGroup[] = [
         },
       ],
       [
-        "Deli turkey, sliced turkey, turkey slices, smoked turkey, turkey ham",
+        "Deli turkey, sliced turkey, turkey slices, smoked turkey, turkey ham, sliced turkey breast, turkey breast slices",
         {
           ingredientIds: ["turkey"],
           days: { usdaId: 514, opened: 3, frozen: 30, own: { fridge: 5 } },

@@ -75,7 +75,10 @@ export const DRINKS: FoodGroup[] = [
           days: { room: 90, opened: 3 },
         },
       ],
-      ["Water, mineral water, spring water, evian", { emoji: "💧", days: { room: 365 } }],
+      [
+        "Water, mineral water, spring water, evian, ice water, iced water",
+        { emoji: "💧", days: { room: 365 } },
+      ],
       [
         "Lemonade, limeade",
         { emoji: "🍋", usualLocation: "fridge", days: { fridge: 14, room: 90, opened: 5 } },
@@ -195,7 +198,7 @@ export const DRINKS: FoodGroup[] = [
         { days: { usdaId: 400, room: 90, opened: 90 } },
       ],
       [
-        "Tea, tea bags, teabags, green tea, matcha, chai, earl grey",
+        "Tea, tea bags, teabags: green tea, matcha; chai; earl grey",
         { emoji: "🍵", days: { usdaId: 410, room: 540, opened: 180 } },
       ],
       [

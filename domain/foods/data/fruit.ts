@@ -185,7 +185,7 @@ export const FRUIT: FoodGroup[] = [
     },
     rows: [
       [
-        "Melon, galia",
+        "Melon: galia; canary melon",
         {
           familyIds: ["fruit"],
           days: { usdaId: 264, opened: 2, frozen: 30, own: { fridge: 5, room: 2 } },
@@ -195,10 +195,7 @@ export const FRUIT: FoodGroup[] = [
         "Watermelon, water melon",
         { emoji: "🍉", pieceGrams: 2400, days: { usdaId: 495, fridge: 3, room: 1, frozen: 360 } },
       ],
-      [
-        "Cantaloupe, rockmelon, cantelope",
-        { days: { usdaId: 496, fridge: 5, room: 2, frozen: 360 } },
-      ],
+      ["Cantaloupe, rockmelon", { days: { usdaId: 496, fridge: 5, room: 2, frozen: 360 } }],
       ["Honeydew", { days: { usdaId: 497, fridge: 3, room: 2, frozen: 360 } }],
     ],
   },
@@ -246,7 +243,7 @@ export const FRUIT: FoodGroup[] = [
         { emoji: "🍉", days: { fridge: 3, opened: 3, frozen: 60 } },
       ],
       [
-        "Coconut",
+        "Coconut, coconut meat",
         {
           emoji: "🥥",
           days: { usdaId: 258, fridge: 14, room: 7, own: { opened: 4, frozen: 180 } },

@@ -13,7 +13,7 @@ export const GRAINS: FoodGroup[] = [
       days: { usdaId: 335, room: 730, opened: 365 },
     },
     rows: [
-      ["Pasta, pasta shells, farfalle, conchiglie, orecchiette", { familyIds: [] }],
+      ["Pasta: pasta shells, conchiglie; farfalle; orecchiette", { familyIds: [] }],
       ["Spaghetti, linguine, angel hair, bucatini, spaghetti noodles"],
       ["Penne, rigatoni, ziti"],
       ["Fusilli, rotini"],

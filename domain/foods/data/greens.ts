@@ -48,7 +48,7 @@ export const GREENS: FoodGroup[] = [
         { emoji: "🥗", familyIds: ["leafy-greens"], days: { usdaId: 415, fridge: 3, opened: 2 } },
       ],
       [
-        "Lettuce, butter lettuce, butterhead, lambs lettuce",
+        "Lettuce: butter lettuce, butterhead; lambs lettuce",
         { pieceGrams: 240, packGrams: 240, isSingleUse: false, days: { fridge: 5 } },
       ],
       [

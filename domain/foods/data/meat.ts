@@ -24,7 +24,12 @@ export const MEAT: FoodGroup[] = [
     rows: [
       [
         "Ground meat, mince, minced meat",
-        { familyIds: ["raw-meat"], isGeneric: true, days: { usdaId: 43, fridge: 1, frozen: 90 } },
+        {
+          familyIds: ["raw-meat"],
+          ingredientIds: ["beef", "pork", "lamb"],
+          isGeneric: true,
+          days: { usdaId: 43, fridge: 1, frozen: 90 },
+        },
       ],
       [
         "Ground beef, beef mince, minced beef, steak mince, hamburger meat, ground chuck, ground sirloin",

@@ -203,7 +203,7 @@ export const ROOTS: FoodGroup[] = [
       days: { usdaId: 303, fridge: 30, room: 14, frozen: 300, own: { opened: 4 } },
     },
     rows: [
-      ["Squash, winter squash, acorn squash, kabocha, delicata", { familyIds: ["vegetables"] }],
+      ["Squash, winter squash: acorn squash; kabocha; delicata", { familyIds: ["vegetables"] }],
       ["Butternut squash, butternut"],
       [
         "Pumpkin",

@@ -13,7 +13,7 @@ export const SEASONINGS: FoodGroup[] = [
     rows: [
       ["Salt, sea salt, kosher salt", { emoji: "🧂", days: { room: 1825 } }],
       [
-        "Oil, cooking oil, vegetable oil, canola oil, sunflower oil, rapeseed oil, cooking spray, oil spray",
+        "Oil, cooking oil: vegetable oil, canola oil, sunflower oil, rapeseed oil; cooking spray, oil spray",
         { days: { usdaId: 227, room: 180, opened: 90 } },
       ],
       ["Olive oil, EVOO", { familyIds: ["oil"], days: { usdaId: 227, room: 180, opened: 90 } }],
@@ -51,7 +51,7 @@ export const SEASONINGS: FoodGroup[] = [
       days: { usdaId: 361, room: 730 },
     },
     rows: [
-      ["Vinegar, white vinegar, wine vinegar", { familyIds: [] }],
+      ["Vinegar: white vinegar; wine vinegar", { familyIds: [] }],
       [
         "Balsamic vinegar, balsamic, balsamic glaze",
         { days: { usdaId: 669, room: 1095, opened: 540 } },

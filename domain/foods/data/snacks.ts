@@ -21,7 +21,7 @@ export const SNACKS: FoodGroup[] = [
         { emoji: "🍫", days: { usdaId: 658, room: 180 } },
       ],
       [
-        "Chocolate, dark chocolate, milk chocolate, chocolate eggs, easter eggs, chocolate orange, chocolate buttons",
+        "Chocolate: dark chocolate; milk chocolate; chocolate eggs, easter eggs; chocolate orange; chocolate buttons",
         {
           emoji: "🍫",
           allergens: ["milk", "soy", "tree-nut", "peanut", "gluten"],
@@ -29,7 +29,7 @@ export const SNACKS: FoodGroup[] = [
         },
       ],
       [
-        "Candy, sweets, gummies, gummy bears, jelly beans, fruit snacks, toffee, fudge, licorice, peanut butter cups, wine gums",
+        "Candy, sweets, gummies, gummy bears, jelly beans, fruit snacks, toffee, fudge, licorice, peanut butter cups, wine gums, pralines, nougat",
         { emoji: "🍬", diet: "omnivore", days: { usdaId: 380, room: 180 } },
       ],
       [

@@ -21,7 +21,7 @@ export const SPREADS: FoodGroup[] = [
         },
       ],
       [
-        "Hummus, houmous, hommus, humous, humus",
+        "Hummus, houmous, hommus, humous",
         {
           allergens: ["sesame"],
           ingredientIds: ["chickpeas", "tahini", "garlic"],

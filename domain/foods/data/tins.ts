@@ -51,7 +51,7 @@ export const TINS: FoodGroup[] = [
     },
     rows: [
       [
-        "Stock, broth, bone broth, fish stock, dashi",
+        "Stock, broth, bone broth: fish stock; dashi",
         {
           allergens: ["celery", "gluten", "fish"],
           familyIds: [],

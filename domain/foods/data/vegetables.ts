@@ -146,7 +146,7 @@ export const VEGETABLES: FoodGroup[] = [
     },
     rows: [
       [
-        "Mushrooms, button mushrooms, chestnut mushrooms, cremini, champignons, baby bella",
+        "Mushrooms: button mushrooms, chestnut mushrooms, cremini, champignons, baby bella; wild mushrooms",
         { familyIds: ["vegetables"] },
       ],
       ["Portobello mushrooms, portobello, portabella", { pieceGrams: 80 }],
@@ -174,7 +174,7 @@ export const VEGETABLES: FoodGroup[] = [
         },
       ],
       [
-        "Cauliflower, romanesco, cauli, cauliflower rice",
+        "Cauliflower, romanesco, cauli, cauliflower rice, cauliflower steaks",
         { pieceGrams: 600, packGrams: 600, days: { usdaId: 280, fridge: 3, frozen: 300 } },
       ],
       [
@@ -193,7 +193,10 @@ export const VEGETABLES: FoodGroup[] = [
       days: { usdaId: 278, fridge: 7, frozen: 300 },
     },
     rows: [
-      ["Cabbage, savoy, hispi, coleslaw mix, slaw mix", { familyIds: ["vegetables"] }],
+      [
+        "Cabbage: savoy; hispi, pointed cabbage; coleslaw mix, slaw mix",
+        { familyIds: ["vegetables"] },
+      ],
       ["Red cabbage, purple cabbage"],
       ["Napa cabbage, chinese cabbage, chinese leaf, wombok"],
     ],
