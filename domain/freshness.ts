@@ -40,13 +40,16 @@ export function formatDaysLeft(daysLeft: number): string {
   return `${Math.floor(daysLeft / DAYS_PER_YEAR)} years`;
 }
 
+export function compareByExpiry(first: Dated, second: Dated): number {
+  return compareStrings(first.expiresOn, second.expiresOn);
+}
+
 /** Returns a copy of `items`, soonest expiry first, then by name. */
 export function sortByExpiry<Item extends Dated & { name: string }>(
   items: readonly Item[],
 ): Item[] {
   return [...items].sort(
-    (first, second) =>
-      compareStrings(first.expiresOn, second.expiresOn) || compareStrings(first.name, second.name),
+    (first, second) => compareByExpiry(first, second) || compareStrings(first.name, second.name),
   );
 }
 

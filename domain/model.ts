@@ -187,6 +187,8 @@ export interface StoredPlanDay extends PlanDay {
   rescueId: string;
   /** Completing the rescue `rescueId` sets "cooked". */
   status: "planned" | "pinned" | "skipped" | "cooked";
+  /** Portions of each item, by id, with which the dish was planned. Fewer flag the day. */
+  neededPortions?: Record<string, number>;
 }
 
 export interface Plan {
@@ -197,6 +199,10 @@ export interface Plan {
   freezeIds: string[];
   /** One summary for each item that `days` or `freezeIds` refers to. */
   ingredients: ItemSummary[];
+  /** Time of the planner's last answer. Items added later are not in the plan. */
+  plannedAt?: Timestamp;
+  /** Dishes that the user swapped out, oldest first. */
+  swappedTitles?: string[];
 }
 
 export interface Mascot {

@@ -1,3 +1,5 @@
+const PROPER_ADJECTIVE = /^(Brussels|Chinese|Dijon|English|French|Greek|Italian|Swiss|Thai) /;
+
 /** Returns `count` followed by the English noun form that agrees with it. */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
@@ -16,4 +18,10 @@ export function normalizeForSearch(text: string): string {
     .replace(/[\u0300-\u036f]/g, "")
     .replace(/[‘’]/g, "'")
     .toLowerCase();
+}
+
+/** Lowercases a sentence-case `name`. A name with other capitals, such as "BBQ sauce", is kept. */
+export function toMidSentenceCase(name: string): string {
+  const tail = name.slice(1);
+  return tail === tail.toLowerCase() && !PROPER_ADJECTIVE.test(name) ? name.toLowerCase() : name;
 }

@@ -1,6 +1,6 @@
 import { toLocalDate, type LocalDate } from "./dates";
 import { findItemFood, isAllowedByPreferences } from "./foods";
-import { AMBER_MAX_DAYS, filterDueWithin, sortByExpiry } from "./freshness";
+import { AMBER_MAX_DAYS, compareByExpiry, filterDueWithin, sortByExpiry } from "./freshness";
 import type { FoodItem, Kitchen, Rescue } from "./model";
 import { isRescueCookable } from "./rescues";
 
@@ -20,15 +20,11 @@ export function getTonightProposal(kitchen: Kitchen, today: LocalDate): TonightP
   );
   if (rescue) return { kind: "open-rescue", rescue };
 
-  const candidates = listRescueCandidates(kitchen, AMBER_MAX_DAYS, today);
-  const [item] = candidates
-    .filter(({ expiresOn }) => expiresOn === candidates[0]?.expiresOn)
-    .sort((first, second) => second.estValue - first.estValue);
-  if (!item) return null;
-  return { kind: "urgent-item", item, otherItems: candidates.filter((other) => other !== item) };
+  const [item, ...otherItems] = listRescueCandidates(kitchen, AMBER_MAX_DAYS, today);
+  return item ? { kind: "urgent-item", item, otherItems } : null;
 }
 
-/** Returns the soonest in-date items that a dish could use and that the user's diet allows. */
+/** Returns in-date items that a dish could use and the diet allows, by expiry and then by value. */
 export function listRescueCandidates(
   kitchen: Pick<Kitchen, "items" | "preferences">,
   maxDaysLeft: number,
@@ -39,5 +35,6 @@ export function listRescueCandidates(
     .filter(
       (item) =>
         findItemFood(item)?.role !== "none" && isAllowedByPreferences(item, kitchen.preferences),
-    );
+    )
+    .sort((first, second) => compareByExpiry(first, second) || second.estValue - first.estValue);
 }

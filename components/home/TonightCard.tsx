@@ -1,16 +1,36 @@
-import { useMemo } from "react";
-
 import { DishCard } from "@/components/rescue/DishCard";
 import { useKitchen } from "@/context/KitchenContext";
+import { getTonightDinner } from "@/domain/plans/cooking";
+import { toMidSentenceCase } from "@/domain/text";
 import { getTonightProposal } from "@/domain/tonight";
 import { openRescueForItem, openStoredRescue } from "@/hooks/navigation";
+import { useCookPlanDay } from "@/hooks/plans/useCookPlanDay";
 import { useToday } from "@/hooks/useClock";
+import { useIsPro } from "@/hooks/useIsPro";
 
+/** Tonight's planned dinner, or else an unfinished rescue, or else the most urgent item. */
 export function TonightCard() {
   const today = useToday();
+  const isPro = useIsPro();
+  const cookPlanDay = useCookPlanDay();
   const kitchen = useKitchen((wholeKitchen) => wholeKitchen);
-  const proposal = useMemo(() => getTonightProposal(kitchen, today), [kitchen, today]);
 
+  const dinner = isPro ? getTonightDinner(kitchen, today) : null;
+  if (dinner) {
+    const { rescueId, rescueTitle, type, minutes } = dinner.day;
+    return (
+      <DishCard
+        tag="Tonight"
+        title={rescueTitle}
+        caption={`${minutes} min · from your plan`}
+        type={type}
+        ingredients={dinner.ingredients}
+        onPress={() => cookPlanDay(rescueId)}
+      />
+    );
+  }
+
+  const proposal = getTonightProposal(kitchen, today);
   if (!proposal) return null;
 
   if (proposal.kind === "open-rescue") {
@@ -31,8 +51,8 @@ export function TonightCard() {
   return (
     <DishCard
       tag="Tonight"
-      title={`Rescue your ${item.name}`}
-      caption="One tap for an idea, and nothing to buy"
+      title={`Rescue the ${toMidSentenceCase(item.name)}`}
+      caption="One tap, and nothing to buy"
       type="recipe"
       ingredients={[item, ...otherItems]}
       onPress={() => openRescueForItem(item.id)}

@@ -2,6 +2,8 @@ import { useEffect } from "react";
 
 import { useServices } from "@/context/ServicesContext";
 import { useEntitlementSync } from "@/hooks/paywall/useEntitlementSync";
+import { usePhotoRecovery } from "@/hooks/scan/usePhotoRecovery";
+import { useDeletionRetry } from "@/hooks/settings/useRemoteDeletion";
 import { useHasLaunched } from "@/hooks/useHasLaunched";
 import { useSignIn } from "@/hooks/useSignIn";
 
@@ -18,6 +20,8 @@ function RunningTasks() {
   }, [crashReporter]);
   useSignIn();
   useEntitlementSync();
+  useDeletionRetry();
+  usePhotoRecovery();
 
   return null;
 }

@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { useEffect, useRef, type ReactNode } from "react";
+import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { spacing } from "@/styles/metrics";
@@ -38,11 +38,25 @@ export function Dialog({
   children,
 }: DialogProps) {
   const insets = useSafeAreaInsets();
+  const scrollView = useRef<ScrollView>(null);
+
+  // The keyboard shrinks the scroll view, which would hide a text field at its end.
+  useEffect(() => {
+    const subscription = Keyboard.addListener("keyboardDidShow", () =>
+      scrollView.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
+
   return (
     <ModalFrame title={title} position="center" onClose={onCancel}>
       <Card style={[styles.dialog, { marginBottom: insets.bottom + spacing.lg }]}>
         <View style={styles.body}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            ref={scrollView}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             <Heading variant="title">{title}</Heading>
             <AppText>{message}</AppText>
             {children}

@@ -1,4 +1,4 @@
-import { act, renderRouter } from "expo-router/testing-library";
+import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 
 import { SystemDatePicker } from "@/components/item/SystemDatePicker";
 import { AppProviders } from "@/components/shell/AppProviders";
@@ -67,4 +67,15 @@ export async function renderApp({ url = "/", kitchen = buildKitchen(), services:
 /** Advances the fake timers and waits for the resulting promises and renders. */
 export function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Presses the control with this role and accessible name, and waits for its immediate effects. */
+export async function pressControl(name, role = "button") {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(0);
+}
+
+export async function typeInField(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime(0);
 }
