@@ -41,7 +41,7 @@ export function PantryList({ items, revealedItemId }: PantryListProps) {
   }, [revealedItemId]);
 
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView testID="pantry-list">
       <FlashList
         ref={list}
         data={entries}
