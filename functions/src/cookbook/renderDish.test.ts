@@ -1,5 +1,12 @@
 import { createEntry } from "@/test/support/cookbook";
-import { acceptsFood, DISHES, renderDish, renderSuggestionTitle, resolvePantry } from ".";
+import {
+  acceptsFood,
+  DISHES,
+  matchesTitle,
+  renderDish,
+  renderSuggestionTitle,
+  resolvePantry,
+} from ".";
 
 function getDish(id) {
   return DISHES.find((dish) => dish.id === id);
@@ -70,6 +77,10 @@ test.each([
   ["leftover-fried-rice", "Leftover rice", "chilled within an hour"],
 ])("%s with %s has the note %j", (id, name, expectedText) => {
   expect(renderNames(id, [name]).safetyNotes).toEqual([expect.stringContaining(expectedText)]);
+});
+
+test("a title with an unlisted food's own name matches its dish", () => {
+  expect(matchesTitle(getDish("plain-braised-meat"), "Simply braised zorblax")).toBe(true);
 });
 
 test("a suggestion title names the purchase for an empty required slot", () => {

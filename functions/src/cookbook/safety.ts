@@ -15,6 +15,7 @@ const COOKING_NOTES: Record<FoodRisk, string> = {
 };
 
 const UNKNOWN_MEAT_NOTE = "Cook the meat to 74°C (165°F) in the middle, which suits every kind.";
+const DRIED_BEANS_NOTE = "Soak dried beans, then boil them hard for 10 minutes before simmering.";
 const COLD_LEFTOVERS_NOTE = "Only eat leftovers cold if they were chilled within two hours.";
 
 /** Meat that may be poultry, and offal and game, for which 63°C is too low. */
@@ -53,6 +54,7 @@ export function isReadyToEat(food: Food): boolean {
 
 function getCookingNote(food: Food): string | undefined {
   if (HIGH_TEMPERATURE_MEAT_IDS.has(food.id)) return UNKNOWN_MEAT_NOTE;
+  if (food.id === "dried-beans") return DRIED_BEANS_NOTE;
   return food.risk && COOKING_NOTES[food.risk];
 }
 

@@ -46,7 +46,7 @@ export interface Dish {
   type: "recipe" | "combo";
   kind: DishKind;
   cuisine: string;
-  /** Typical total time. `renderDish` adjusts it to the foods in the slots. */
+  /** Shortest total time. `renderDish` lengthens it for slower foods. */
   minutes: number;
   slots: readonly Slot[];
   /** Template of the title. */
@@ -67,7 +67,7 @@ export interface Ingredient {
 export interface SlotFill {
   slot: Slot;
   ingredient: Ingredient;
-  /** True when the dish takes all that is left of the item; steps then give no amount for it. */
+  /** True when the dish takes all that is left of the item; steps then call it "the spinach". */
   isUsedUp: boolean;
 }
 

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { createRandomPantry } from "@/dev/samples/pantries";
 import { addDaysToDate } from "@/domain/dates";
 import { getPortionsLeftAfterDish } from "@/domain/foods";

@@ -119,7 +119,7 @@ export const BAKED_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind:
       herb: allowAccent("chives green-onions"),
     },
     steps: [
-      `${HOT_OVEN} Prick {potato=300 g} all over and rub with oil and salt.`,
+      `${HOT_OVEN} Prick {potato} all over and rub with oil and salt.`,
       "Bake for 55 minutes, until crisp outside and soft right through.",
       `Split, fluff the middles with a fork and pile in {filling}. ${FINISH_WITH_CHEESE} ${FINISH_WITH_HERB}`,
     ],

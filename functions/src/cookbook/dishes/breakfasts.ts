@@ -5,6 +5,7 @@ import {
   FLOUR,
   FRESH_BERRIES,
   NUTS,
+  PASTA_CHEESE,
   POURING_CREAM,
   SAVOURY_BREAD,
   SOFT_FRUIT,
@@ -12,7 +13,15 @@ import {
   SWEETENERS,
   SYRUPS,
 } from "./foodGroups";
-import { BUTTER_OR_OIL, HEAT_SIDE, MODERATE_OVEN, SERVE_WITH_SIDE } from "./phrases";
+import {
+  BUTTER_OR_OIL,
+  COOK_SIDE,
+  FINISH_WITH_CHEESE,
+  HEAT_SIDE,
+  MODERATE_OVEN,
+  OIL,
+  SERVE_WITH_SIDE,
+} from "./phrases";
 
 export const BREAKFAST_DISHES = defineDishes({ meal: "breakfast", type: "recipe", kind: "sweet" }, [
   {
@@ -150,42 +159,6 @@ export const BREAKFAST_DISHES = defineDishes({ meal: "breakfast", type: "recipe"
     ],
   },
   {
-    id: "warm-milk",
-    kind: "drink",
-    meal: "snack",
-    cuisine: "Home",
-    minutes: 5,
-    title: "Warm frothy {milk:name}[ with {flavour+sweet:name}]",
-    slots: {
-      milk: requireMain("@milk chocolate-milk"),
-      flavour: allowAccent("cocoa-powder chocolate cinnamon vanilla-extract nutmeg"),
-      sweet: allowAccent(SYRUPS),
-    },
-    steps: [
-      "{flavour:cut}. Pour {milk=300 ml} into a pan[ and add {flavour+sweet}].",
-      "Heat on medium-low for 4 minutes, until steaming but not boiling.",
-      "Whisk hard until frothy and pour into mugs.",
-    ],
-  },
-  {
-    id: "fresh-curds",
-    kind: "dip",
-    meal: "snack",
-    cuisine: "Italian",
-    minutes: 35,
-    title: "Soft homemade curds[ on {side:name}]",
-    slots: {
-      milk: requireMain("whole-milk milk low-fat-milk goat-milk"),
-      acid: requireAccent("lemons limes"),
-      side: allowMain(SAVOURY_BREAD),
-    },
-    steps: [
-      "Heat {milk} over a medium heat for 8 minutes, until steaming and about to simmer. Take off the heat.",
-      "Squeeze {acid=0.5} and stir in 3 tbsp of juice for each litre. Leave for 10 minutes to separate.",
-      "Drain in a cloth-lined sieve for 10 minutes and season with salt. [Spread over {side}.] Chill what is left and eat within two days.",
-    ],
-  },
-  {
     id: "infusion",
     kind: "drink",
     meal: "snack",
@@ -219,8 +192,27 @@ export const BREAKFAST_DISHES = defineDishes({ meal: "breakfast", type: "recipe"
     },
     steps: [
       "{garlic:raw}. Beat {yogurt} with [{garlic} and ]a good pinch of salt, and spread over plates.",
-      `Fry {eggs} in ${BUTTER_OR_OIL} over a medium heat for 4 minutes, until set, and lay on top. ${HEAT_SIDE}`,
+      `Fry {eggs=2} in ${BUTTER_OR_OIL} over a medium heat for 4 minutes, until set, and lay on top. ${HEAT_SIDE}`,
       `[Sizzle {spice} in the pan for a few seconds.] Spoon the hot fat over {eggs}. ${SERVE_WITH_SIDE}`,
+    ],
+  },
+
+  {
+    id: "saucy-eggs",
+    kind: "eggs",
+    cuisine: "Mexican",
+    minutes: 10,
+    title: "{eggs:name} sizzled in {sauce:name}",
+    slots: {
+      sauce: requireMain("salsa pesto"),
+      eggs: requireMain("eggs"),
+      cheese: allowAccent([PASTA_CHEESE, "feta"]),
+      side: allowMain([SAVOURY_BREAD, "tortillas corn-tortillas"]),
+    },
+    steps: [
+      `Warm {sauce} with ${OIL} in a frying pan over a medium-low heat, until bubbling.`,
+      `Crack in {eggs=2}, cover and cook for 5 minutes, until set. ${COOK_SIDE}`,
+      `Slide onto [{side}|plates] with all the sauce. ${FINISH_WITH_CHEESE}`,
     ],
   },
 ]);

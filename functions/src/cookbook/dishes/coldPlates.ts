@@ -184,7 +184,7 @@ export const COLD_PLATE_DISHES = defineDishes({ meal: "lunch", type: "combo", ki
     title: "{dip:name} with {dipper:name} for dipping",
     slots: {
       dip: requireMain("hummus @dip aioli ranch-dressing"),
-      dipper: requireMain([DIPPING_VEGETABLES, "cherry-tomatoes @flatbread", SAVOURY_BREAD], 3),
+      dipper: requireMain([DIPPING_VEGETABLES, "cherry-tomatoes @flatbread", SAVOURY_BREAD], 2),
       olives: allowAccent("olives"),
     },
     steps: [

@@ -41,7 +41,7 @@ export const COLD_SWEET_DISHES = defineDishes({ meal: "breakfast", type: "combo"
     kind: "sweet",
     cuisine: "Home",
     minutes: 5,
-    title: "A bowl of juicy {fruit:name}",
+    title: "A fresh bowl of {fruit:name}",
     slots: {
       fruit: requireMain([TABLE_FRUIT, "kumquats coconut"], 3),
       citrus: allowAccent("limes"),
@@ -59,11 +59,11 @@ export const COLD_SWEET_DISHES = defineDishes({ meal: "breakfast", type: "combo"
     title: "{fruit+base} smoothie",
     slots: {
       fruit: requireMain(SMOOTHIE_FRUIT, 2),
-      base: requireMain("@milk @plain-yogurt flavored-yogurt kefir buttermilk", 2),
+      base: requireMain("@milk @plain-yogurt flavored-yogurt kefir buttermilk"),
       extra: allowAccent("oats honey chia-seeds flaxseed"),
     },
     steps: [
-      "{fruit:cut}. Put {fruit+base} in a blender[ with {extra=0.5 tbsp}].",
+      "{fruit:cut}. Put {fruit} in a blender with {base=175 ml}[ and {extra=0.5 tbsp}].",
       "Blend for 1 minute, until smooth, thinning with cold water if you need to.",
     ],
   },
@@ -80,7 +80,7 @@ export const COLD_SWEET_DISHES = defineDishes({ meal: "breakfast", type: "combo"
       ginger: allowAccent("ginger"),
     },
     steps: [
-      "{fruit+greens+ginger:cut}. Put {fruit+greens+ginger} in a blender with {juice}.",
+      "{fruit+greens+ginger:cut}. Put {fruit+greens+ginger} in a blender with {juice=200 ml}.",
       "Blend for 1 minute, until completely smooth, and drink cold.",
     ],
   },
@@ -160,7 +160,9 @@ export const COLD_SWEET_DISHES = defineDishes({ meal: "breakfast", type: "combo"
       milk: requireMain("@milk @plain-yogurt flavored-yogurt kefir"),
       fruit: allowMain(SOFT_FRUIT),
     },
-    steps: ["{fruit:cut}. Divide {cereal+fruit} between bowls and add {milk} just before eating."],
+    steps: [
+      "{fruit:cut}. Divide {cereal+fruit} between bowls and add {milk=175 ml} just before eating.",
+    ],
   },
   {
     id: "fool",

@@ -7,6 +7,7 @@ import {
   FRESH_BERRIES,
   POURING_CREAM,
   SUGAR,
+  SWEETENERS,
   SYRUPS,
   WHITE_RICE,
 } from "./foodGroups";
@@ -156,6 +157,35 @@ export const DESSERT_DISHES = defineDishes({ meal: "dessert", type: "recipe", ki
       `${LOW_OVEN} Beat {butter=50 g} with {sugar=25 g}, then work in {flour=75 g} and a pinch of salt.`,
       "Pat out 1 cm thick on a lined tray, cut into squares and prick with a fork.",
       "Bake for 25 minutes, until pale gold. Cool on the tray.",
+    ],
+  },
+
+  {
+    id: "juice-granita",
+    cuisine: "Italian",
+    minutes: 185,
+    title: "{juice} granita",
+    slots: { juice: requireMain("@juice lemonade iced-coffee") },
+    steps: [
+      "Pour {juice} into a shallow tub, no more than 3 cm deep, and freeze for 1 hour.",
+      "Rake the frozen edges into the middle with a fork. Freeze for 2 more hours, raking twice more.",
+      "Scrape the crystals into cold glasses. Keep what is left in the freezer.",
+    ],
+  },
+  {
+    id: "fruit-granita",
+    cuisine: "Italian",
+    minutes: 185,
+    title: "Frosty {fruit} slush",
+    slots: {
+      fruit: requireMain("@melon kiwis papaya mangoes lychees dragon-fruit"),
+      citrus: allowAccent("@sour-citrus"),
+      sweet: allowAccent(SWEETENERS),
+    },
+    steps: [
+      "{fruit:cut}. Blend[ with {sweet}] until smooth[, and sharpen with the juice of {citrus}].",
+      "Freeze in a shallow tub for 3 hours, raking with a fork every so often.",
+      "Scrape the crystals into cold glasses and eat at once.",
     ],
   },
 ]);

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { createEntry } from "@/test/support/cookbook";
 import { findViolation } from "../../rescue/rules";
 import { DISHES, getSlotPurchase, matchesTitle, renderDish } from "..";

@@ -84,7 +84,7 @@ export const EGG_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "
     },
     steps: [
       `[{onion+veg:cut}. Fry in ${OIL} over a medium heat for {onion+veg:fry}.|Warm ${OIL} in a frying pan.] Add {spice+tomato}, season with salt and simmer for 8 minutes.`,
-      `Make hollows in the sauce and crack in {eggs}. Cover and cook on low for 7 minutes, until set. ${COOK_SIDE}`,
+      `Make hollows in the sauce and crack in {eggs=2}. Cover and cook on low for 7 minutes, until set. ${COOK_SIDE}`,
       `${FINISH_WITH_CHEESE} Take the pan to the table[, with {side} for scooping].`,
     ],
   },
@@ -121,7 +121,7 @@ export const EGG_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "
     },
     steps: [
       `{greens+garlic:cut}. Cook {greens+garlic+spice} in ${EXTRA_OIL} over a medium heat for {greens:fry}, until soft. Season with salt.`,
-      `Make hollows, crack in {eggs} and add a splash of water. Cover and cook on low for 6 minutes, until set. ${COOK_SIDE}`,
+      `Make hollows, crack in {eggs=2} and add a splash of water. Cover and cook on low for 6 minutes, until set. ${COOK_SIDE}`,
       `${FINISH_WITH_CHEESE} Serve straight from the pan[, with {side}].`,
     ],
   },
@@ -140,7 +140,7 @@ export const EGG_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "
     },
     steps: [
       "{beans+salsa+avocado:cut}. Warm {beans} with a splash of water and a pinch of salt over a medium heat for 5 minutes, mashing roughly.",
-      `{wraps:cook}. Fry {eggs} in ${OIL} over a medium heat for 4 minutes, until set.`,
+      `{wraps:cook}. Fry {eggs=2} in ${OIL} over a medium heat for 4 minutes, until set.`,
       `Spread {beans} over {wraps} and top with {eggs+salsa+avocado}. ${FINISH_WITH_HERB}`,
     ],
   },
@@ -197,7 +197,7 @@ export const EGG_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "
     },
     steps: [
       `{veg:chunk}. Fry {meat+veg} in ${OIL} over a medium-high heat for 8 minutes, turning, until well browned.`,
-      "Push everything to one side, crack in {eggs}, cover and cook on medium for 4 minutes, until set.",
+      "Push everything to one side, crack in {eggs=2}, cover and cook on medium for 4 minutes, until set.",
       "[{side:cook}.] Season {eggs} with salt and serve at once.",
     ],
   },

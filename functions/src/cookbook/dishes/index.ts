@@ -6,6 +6,7 @@ import { COLD_SALAD_DISHES } from "./coldSalads";
 import { COLD_SWEET_DISHES } from "./coldSweets";
 import { COOKED_FRUIT_DISHES } from "./cookedFruit";
 import { CURRY_DISHES } from "./curries";
+import { DAIRY_DISHES } from "./dairy";
 import { DESSERT_DISHES } from "./desserts";
 import { EGG_DISHES } from "./eggs";
 import { FISH_DISHES } from "./fish";
@@ -35,6 +36,7 @@ export const DISHES: readonly Dish[] = [
   ...COLD_SWEET_DISHES,
   ...COOKED_FRUIT_DISHES,
   ...CURRY_DISHES,
+  ...DAIRY_DISHES,
   ...DESSERT_DISHES,
   ...EGG_DISHES,
   ...FISH_DISHES,

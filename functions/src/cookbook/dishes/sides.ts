@@ -229,4 +229,21 @@ export const SIDE_DISHES = defineDishes({ meal: "side", type: "recipe", kind: "v
       "Roast for 20 minutes, or until completely tender, checking halfway.",
     ],
   },
+
+  {
+    id: "wedges-and-dip",
+    cuisine: "Spanish",
+    minutes: 30,
+    title: "Crisp {veg:name} to dip in {dip:name}",
+    slots: {
+      dip: requireMain([MAYONNAISE, "ranch-dressing cheese-dip guacamole salsa"]),
+      veg: requireMain("@potato cauliflower broccoli parsnips asparagus zucchini bell-peppers"),
+      spice: allowAccent("paprika"),
+    },
+    steps: [
+      `${HOT_OVEN} {veg:chunk}. Toss with ${EXTRA_OIL}[, {spice}] and salt.`,
+      "Roast well apart on a tray for {veg:roast}, turning once, until browned.",
+      "Pile onto a plate and serve hot, with {dip} in a bowl.",
+    ],
+  },
 ]);

@@ -3,11 +3,13 @@ import {
   BULB_ONIONS,
   CARROTS,
   FLATBREADS,
+  GRAINS,
   GREENS,
   MINCE,
   ONIONS,
   PAN_VEGETABLES,
   SAVOURY_BREAD,
+  SIDE_RICE,
   TOFU,
   WHITE_POTATOES,
 } from "./foodGroups";
@@ -15,9 +17,11 @@ import {
   COOK_SIDE,
   EXTRA_OIL,
   FINISH_WITH_CITRUS,
+  HEAT_SIDE,
   HOT_OVEN,
   OIL,
   SERVE_WITH_SIDE,
+  START_SIDE,
 } from "./phrases";
 
 export const SIMPLE_PROTEIN_DISHES = defineDishes(
@@ -35,12 +39,13 @@ export const SIMPLE_PROTEIN_DISHES = defineDishes(
           [PAN_VEGETABLES, BULB_ONIONS, CARROTS, "green-beans cabbage @tomato spinach"],
           2,
         ),
+        flavour: allowAccent("dried-herbs dried-oregano paprika cumin worcestershire-sauce"),
         sauce: allowAccent("mustard ketchup barbecue-sauce"),
-        side: allowMain([SAVOURY_BREAD, "mashed-potatoes"]),
+        side: allowMain([SIDE_RICE, GRAINS, "mashed-potatoes pita-bread"]),
       },
       steps: [
-        "{veg:cut}. Mix {mince} with {=0.25 tsp} salt and shape into patties 2 cm thick.",
-        `Fry in ${OIL} over a medium-high heat for {mince:sear} a side, until no pink is left, and lift out. ${COOK_SIDE}`,
+        `${START_SIDE} {veg:cut}. Mix {mince} with [{flavour} and ]{=0.25 tsp} salt, then shape into patties 2 cm thick.`,
+        `Fry in ${OIL} over a medium-high heat for {mince:sear} a side, until no pink is left, and lift out. ${HEAT_SIDE}`,
         "[Cook {veg} in the same pan with a splash of water for {veg:fry}.|Loosen the pan with a splash of water and pour over.] Serve hot[, with {side+sauce}].",
       ],
     },

@@ -18,6 +18,7 @@ import {
   POURING_CREAM,
   ROASTING_HERBS,
   SAUCE_HERBS,
+  SAUSAGES,
   SAVOURY_BREAD,
   SIDE_RICE,
   SMOKY_SPICES,
@@ -33,6 +34,7 @@ import {
   EXTRA_OIL,
   FINISH_WITH_CHEESE,
   FINISH_WITH_HERB,
+  HEAT_SIDE,
   OIL,
   SERVE_WITH_SIDE,
 } from "./phrases";
@@ -229,6 +231,26 @@ export const STEW_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
       `{veg:cut}. Brown {meatballs+veg} in ${OIL} over a medium-high heat for 8 minutes, shaking the pan.`,
       `Add [{sauce} and ]{=50 ml} water, cover and simmer on low for 12 minutes. ${COOK_SIDE}`,
       `Cut one open to check that no pink is left, and taste the sauce for salt. ${SERVE_WITH_SIDE}`,
+    ],
+  },
+
+  {
+    id: "wine-braise",
+    cuisine: "French",
+    minutes: 35,
+    title: "{star:name} braised in {wine:name}",
+    slots: {
+      star: requireMain([CHICKEN_PIECES, CHICKEN, SAUSAGES, "stewing-beef short-ribs"]),
+      wine: requireMain("white-wine red-wine hard-cider"),
+      veg: requireMain([ONIONS, "mushrooms carrots"], 3),
+      bacon: allowAccent("@bacon"),
+      herbs: allowAccent([ROASTING_HERBS, "bay-leaves"]),
+      side: allowMain([SAVOURY_BREAD, "mashed-potatoes"]),
+    },
+    steps: [
+      `{veg+bacon:cut}. {star:chunk}. Brown {star} in ${OIL} over a medium-high heat for 6 minutes, then add {veg+bacon} for 5 minutes.`,
+      "Pour in {wine=150 ml} and boil for 2 minutes. Add [{herbs}, ]salt and {=75 ml} water, cover and simmer on low for {star:boil}, until cooked through.",
+      `Uncover and bubble for 5 minutes, until the sauce is glossy. ${HEAT_SIDE} ${SERVE_WITH_SIDE}`,
     ],
   },
 ]);

@@ -64,7 +64,7 @@ export const PROTEIN_PROFILES: ProfileRow[] = [
   ["@milk kefir buttermilk chocolate-milk eggnog", { amount: "200 ml" }],
   ["@cream", { amount: "60 ml" }],
   ["sour-cream creme-fraiche whipped-cream", { amount: "2 tbsp" }],
-  ["@plain-yogurt @sweet-yogurt custard pudding rice-pudding", { amount: "125 g" }],
+  ["@plain-yogurt @sweet-yogurt custard pudding rice-pudding", { amount: "120 g" }],
   ["ice-cream sorbet", { amount: "1 scoop" }],
   ["@butter", { amount: "15 g" }],
   ["@melting-cheese", { amount: "40 g", cut: "grate *", raw: "slice *" }],

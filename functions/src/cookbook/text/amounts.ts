@@ -6,6 +6,8 @@ import { toPlural, toSingular } from "./names";
 
 const NUMERIC_AMOUNT = /^([\d.]+) ?(.*)$/;
 const TEASPOONS_PER_TABLESPOON = 3;
+const MILLILITRES_PER_TABLESPOON = 15;
+const MAX_TABLESPOONS = 6;
 const MILLILITRES_PER_LITRE = 1000;
 const MINUTES_PER_HOUR = 60;
 const LONGEST_DURATION_IN_MINUTES = 90;
@@ -30,7 +32,9 @@ function formatHalves(value: number): string {
 function formatSpoons(teaspoons: number): string {
   if (teaspoons <= 0.25) return "¼ tsp";
   if (teaspoons < TEASPOONS_PER_TABLESPOON) return `${formatHalves(teaspoons)} tsp`;
-  return `${formatHalves(teaspoons / TEASPOONS_PER_TABLESPOON)} tbsp`;
+  const tablespoons = teaspoons / TEASPOONS_PER_TABLESPOON;
+  if (tablespoons <= MAX_TABLESPOONS) return `${formatHalves(tablespoons)} tbsp`;
+  return `${roundToStep(tablespoons * MILLILITRES_PER_TABLESPOON, 10)} ml`;
 }
 
 /** Returns the number of whole pieces in `amount`, or null when it is not a count of pieces. */

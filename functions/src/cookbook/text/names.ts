@@ -14,8 +14,12 @@ const UNUSABLE_ALIASES = new Set(
   kewpie, miracle whip, tropicana, oxo, bouillon, bouillon powder, stock powder, cuties, ritz,
   easy peelers, maris piper, yukon gold, russet, granny smith, pink lady, honeycrisp, braeburn,
   golden delicious, bramley, kalamata, medjool, doritos, baby bella, king oyster, cos, galia,
-  little gem, baby gem, cheese blend, crudites, stir fry mix, salad mix, spring mix`.split(/,\s+/),
+  little gem, baby gem, cheese blend, crudites, snack tomatoes,
+  stir fry mix, salad mix, spring mix`.split(/,\s+/),
 );
+
+/** Aliases for foods whose catalogue name is a brand, used unless the item names that brand. */
+const UNBRANDED_NAMES = new Map([["quorn", "vegetarian meat"]]);
 
 const PROPER_NOUNS =
   /\b(?:greek|swiss|brussels|english|french|italian|thai|chinese|polish|spanish|american|vienna|parma|serrano|dijon|caesar|jerusalem|monterey|worcester|quorn|marmite|vegemite|nutella|tabasco|boursin|babybel)/g;
@@ -24,7 +28,7 @@ const PROPER_NOUNS =
 const LEADING_QUALIFIERS =
   /^(?:(?:tinned|frozen|cooked|leftover|fresh|raw|ground|minced|diced|chopped|crushed|peeled|boneless|skinless|shredded|grated|sliced|stewing|braising|mixed|plain|natural|flavoured|deli|rotisserie|whole(?! wheat)|baby(?= spinach)|low-fat|semi-skimmed|skim|skimmed|leafy|hard-boiled|microwave|instant) )+(?!meat$)/;
 const TRAILING_QUALIFIERS =
-  / (?:breasts?|thigh fillets|thighs|fillets?|tenders|cutlets|mince|slices|on the cob)$|(?<=chilli) peppers?$|(?<=tuna|pork|lamb) (?:steaks?|chops?|tenderloin)$/;
+  / (?:breasts?|thigh fillets|thighs|fillets?|tenders|cutlets|mince|slices|dish|on the cob)$|(?<=chilli) peppers?$|(?<=tuna|pork|lamb) (?:steaks?|chops?|tenderloin)$/;
 
 /** Names that keep their final "s" before another noun. */
 const INVARIANT_NAMES = /(?:greens|us|ss|oats|leftovers|fries|pois|frais|goods|molasses)$/;
@@ -64,7 +68,7 @@ export function getLabel(food: Food, itemName: string): string {
   const [longestAlias] = listUsableAliases(food)
     .filter(isInItemName)
     .sort((first, second) => second.length - first.length);
-  return formatName(longestAlias ?? food.name);
+  return formatName(longestAlias ?? UNBRANDED_NAMES.get(food.id) ?? food.name);
 }
 
 /** Returns `label` as a title gives it: "chicken" for "boneless chicken thighs". */

@@ -58,10 +58,21 @@ function abbreviateNoun(noun: string, fill: SlotFill, assignment: Assignment): s
   return isUnambiguous ? lastWord : shortNoun;
 }
 
+/** A requested item is used up whatever its size, so a ratio or a seasoning keeps its measure. */
+function needsMeasure(
+  { ingredient, slot }: SlotFill,
+  { amount }: Placeholder,
+  servings: number,
+): boolean {
+  const hasSurplus = getPortionsLeftAfterDish(ingredient.entry, servings) > 0;
+  if (amount === undefined) return hasSurplus && slot.part === "accent";
+  return hasSurplus || countPieces(amount, servings) === null;
+}
+
 /** The first mention of a kept item gives its amount. Every other mention is "the <noun>". */
 function mentionFill(fill: SlotFill, placeholder: Placeholder, context: StepContext): string {
   const { assignment, servings, nounsByFill } = context;
-  const { ingredient, slot, isUsedUp } = fill;
+  const { ingredient, isUsedUp } = fill;
   const earlierNoun = nounsByFill.get(fill);
   if (earlierNoun) return `the ${abbreviateNoun(earlierNoun, fill, assignment)}`;
 
@@ -73,11 +84,7 @@ function mentionFill(fill: SlotFill, placeholder: Placeholder, context: StepCont
 
   const noun = getWholeItemNoun(ingredient);
   nounsByFill.set(fill, noun);
-  // A requested item is used up whatever its size, so a ratio or a seasoning keeps its measure.
-  const needsMeasure =
-    placeholder.amount !== undefined ||
-    (slot.part === "accent" && getPortionsLeftAfterDish(ingredient.entry, servings) > 0);
-  const measure = needsMeasure ? formatBareAmount(amount, servings) : null;
+  const measure = needsMeasure(fill, placeholder, servings) && formatBareAmount(amount, servings);
   return measure ? `the ${noun} (about ${measure})` : `the ${noun}`;
 }
 

@@ -2,6 +2,7 @@ import type { Food } from "@/domain/foods";
 import { isCountable } from "../profiles";
 import { getCookbookFood, getSlotPurchase } from "../slots";
 import type { Assignment, Dish, Ingredient, Slot } from "../types";
+import { UNLISTED_FOODS } from "../unlistedFoods";
 import {
   capitalizeText,
   getLabel,
@@ -72,7 +73,12 @@ function createNamesPattern(dish: Dish, { slotKeys, style }: Placeholder): strin
   const names = dish.slots
     .filter((slot) => slotKeys.includes(slot.key))
     .flatMap((slot) => [...slot.foodIds].map(getCookbookFood))
-    .flatMap((food) => listLabels(food).map((label) => getTitleName(food, label, style)));
+    .flatMap((food) =>
+      // An unlisted food can be called by the user's own word.
+      UNLISTED_FOODS.includes(food)
+        ? ["[^ ]+", food.name]
+        : listLabels(food).map((label) => getTitleName(food, label, style)),
+    );
   return `(?:(?:${names.join("|")})(?: and )?){1,${MAX_FOODS_PER_PLACEHOLDER}}`;
 }
 
