@@ -4,10 +4,17 @@ import type { DishRole, Food } from "./types";
 
 type FoodTest = (food: Food) => boolean;
 
-interface CompoundRule {
+interface CompoundPattern {
   isModifier: FoodTest;
   isHead: FoodTest;
+}
+
+interface CompoundRule extends CompoundPattern {
   resultId: string;
+}
+
+function matchIds(...ids: string[]): FoodTest {
+  return (food) => ids.includes(food.id);
 }
 
 function matchFamilies(...familyIds: string[]): FoodTest {
@@ -35,19 +42,27 @@ export const isSweetFlavor = matchFamilies(
 
 const isPlantMilk = matchFamilies("plant-milk");
 
+/** The bare word "soy" is an alias of soy sauce. */
 const isPlantBase: FoodTest = (food) =>
   matchRoles("nut", "grain", "rice")(food) || matchFamilies("oats", "soy-sauce")(food);
 
-const isSauceClass: FoodTest = (food) => ["sauce", "dip", "spread"].includes(food.id);
-const isSauceOrSpread = matchRoles(
-  "butter",
-  "condiment",
-  "cooking-sauce",
-  "dip",
-  "dressing",
-  "soft-cheese",
-  "sweet-spread",
-);
+/** Compounds whose head only names the modifier's class: "Aioli dip", "Salami sausage". */
+const CLASSIFIER_PATTERNS: CompoundPattern[] = [
+  {
+    isModifier: matchRoles(
+      "butter",
+      "condiment",
+      "cooking-sauce",
+      "dip",
+      "dressing",
+      "soft-cheese",
+      "sweet-spread",
+    ),
+    isHead: matchIds("sauce", "dip", "spread"),
+  },
+  { isModifier: matchFamilies("cheese"), isHead: matchIds("sliced-cheese", "shredded-cheese") },
+  { isModifier: matchIds("salami", "pepperoni", "bologna"), isHead: matchIds("sausages") },
+];
 
 const DISH_IDS_BY_ROLE: Partial<Record<DishRole, string>> = {
   rice: "rice-dish",
@@ -77,7 +92,7 @@ const COMPOUND_RULES: CompoundRule[] = [
   },
   {
     isModifier: (food) => !matchFamilies("leafy-greens", "herbs")(food),
-    isHead: (food) => food.id === "salad-greens",
+    isHead: matchIds("salad-greens"),
     resultId: "prepared-salad",
   },
   {
@@ -87,23 +102,21 @@ const COMPOUND_RULES: CompoundRule[] = [
   },
   {
     isModifier: isSavoryFilling,
-    isHead: (food) => food.id === "chili-peppers",
+    isHead: matchIds("chili-peppers"),
     resultId: "chili-con-carne",
   },
   { isModifier: isSavoryFilling, isHead: matchRoles("pasta"), resultId: "pasta-dish" },
   { isModifier: isSavoryFilling, isHead: matchRoles("rice"), resultId: "rice-dish" },
-  { isModifier: isSavoryFilling, isHead: (food) => food.id === "noodles", resultId: "noodle-dish" },
+  { isModifier: isSavoryFilling, isHead: matchIds("noodles"), resultId: "noodle-dish" },
 ];
 
 /** Returns the food named by `modifier` followed by `head`, which is `head` unless a rule applies. */
 export function resolveCompound(modifier: Food, head: Food): Food {
   // "Cheddar cheese", "Penne pasta"
   if (isKindOf(modifier, head.id)) return modifier;
-  // "Aioli dip", "Tzatziki sauce"
-  if (isSauceClass(head) && isSauceOrSpread(modifier)) return modifier;
-  const rule = COMPOUND_RULES.find(
-    ({ isModifier, isHead }) => isHead(head) && isModifier(modifier),
-  );
+  const isMatch = ({ isModifier, isHead }: CompoundPattern) => isHead(head) && isModifier(modifier);
+  if (CLASSIFIER_PATTERNS.some(isMatch)) return modifier;
+  const rule = COMPOUND_RULES.find(isMatch);
   return (rule && getFood(rule.resultId)) ?? head;
 }
 

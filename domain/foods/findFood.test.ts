@@ -36,6 +36,8 @@ describe("findFood", () => {
     ["Pepper steak", "steak"],
     ["Honey wings", "chicken-wings"],
     ["Feta cheese", "feta"],
+    ["Gouda cheese slices", "gouda"],
+    ["Aioli dip", "aioli"],
   ])("follows the head noun: %j is %s", (name, expected) => {
     expect(findFood(name)?.id).toBe(expected);
   });

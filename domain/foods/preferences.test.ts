@@ -38,6 +38,7 @@ describe("isAllowedByPreferences", () => {
     ["Chicken and leek soup", "pescatarian"],
     ["Leftovers", "pescatarian"],
     ["Honey", "vegan"],
+    ["Ham with vegan mayo", "vegan"],
   ])("excludes %j for a %s", (name, diet) => {
     expect(isAllowed(name, { diet })).toBe(false);
   });

@@ -32,7 +32,6 @@ const LABELS: { pattern: RegExp; diet?: Diet; freeFrom: Allergen[] }[] = [
     diet: "vegetarian",
     freeFrom: ["fish", "shellfish"],
   },
-
   { pattern: /\bgluten free\b/, freeFrom: ["gluten"] },
 ];
 
@@ -99,7 +98,11 @@ function listNamedFoods(food: Food, { head, phrases, words }: ParsedName): Food[
 
 function getComposition(food: Food, name: ParsedName): Composition {
   const namedFoods = listNamedFoods(food, name);
-  const labels = LABELS.filter((label) => label.pattern.test(name.words.join(" ")));
+  const text = name.words.join(" ");
+  // In a list of foods a claim may cover only one of them: "Ham with vegan mayo".
+  const labels = /\b(with|and)\b/.test(text)
+    ? []
+    : LABELS.filter(({ pattern }) => pattern.test(text));
   return {
     food,
     ingredients: addIngredients(namedFoods),

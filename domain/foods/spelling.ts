@@ -28,6 +28,10 @@ function isCatalogueWord(word: string): boolean {
   return getCatalogueWords(word.charAt(0)).has(word);
 }
 
+function isKnownWord(word: string): boolean {
+  return isNeutralWord(word) || isCatalogueWord(word) || isVariantWord(word) || isNonFoodWord(word);
+}
+
 /** Reduces `word` to its sound: a doubled letter counts once, and later vowels are all alike. */
 function toSoundKey(word: string): string {
   const collapsed = word.replace(/([^aeiou])\1/g, "$1");
@@ -61,8 +65,7 @@ function isMisspelling(typed: string, expected: string): boolean {
 }
 
 const correctWord = createLazyMap((word: string): string[] => {
-  if (isNeutralWord(word) || isCatalogueWord(word) || isVariantWord(word) || isNonFoodWord(word))
-    return [word];
+  if (isKnownWord(word)) return [word];
   // Phrases are candidates too, since an omitted space is one edit: "creamcheese".
   const phrases = listNeighborPhrases(word).filter((phrase) => phrase.includes(" "));
   const candidates = [...getCatalogueWords(word.charAt(0)), ...phrases];

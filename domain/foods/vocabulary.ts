@@ -18,7 +18,7 @@ const PARTS = `
   floret head heart leaf link log piece ring round root slab slice spear sprig stalk stem stick
   strip tail tip wedge wheel breast thigh leg loin shank shoulder joint sheet kernel segment
   cluster part pod cap top end skin bone shell pearl shaving crumble triangle product blend medley
-  square rind escalope medallion tender drum flesh`;
+  square rind escalope medallion tender drum flesh side nest`;
 
 const QUALITIES = `
   organic bio fresh ripe unripe overripe old new open opened unopened used large small medium big
@@ -49,14 +49,14 @@ export const isPreposition = createWordTest("with w in for from on without by");
 
 /** A word that marks the whole name as something that people do not eat. */
 export const isNonFoodWord = createWordTest(`
-  balm bath bleach body candle cat cleaner cleaning conditioner detergent dishwasher dog essential
+  balm bath bleach body candle cat cleaner cleaning conditioner detergent dishwasher dog
   face facial freshener hair kitten laundry lip lotion magnet medicine moisturiser moisturizer
-  motor ointment perfume pet puppy scented scrub shampoo shaving shea shower soap sunscreen
+  motor ointment perfume pet puppy scented scrub shampoo shea shower soap sunscreen
   toothpaste toy wipes`);
 
 /** Normalised names of household goods that end in a food word. */
 export const NON_FOOD_ENDING =
-  /\b((hand|sun|eye|night|skin) cream|(toilet|kitchen|paper) roll|(plastic|cling) wrap|(baby|fish|liver) oil|bird seed|ice pack|breast milk|egg cup)$/;
+  /\b((hand|sun|eye|shaving|skin) cream|(toilet|kitchen|paper) roll|(plastic|cling) wrap|(baby|essential|fish|liver) oil|bird seed|ice pack|breast milk|egg cup)$/;
 
 /** An alias that names its food only when no other word qualifies it: "Pop", not "Cake pop". */
 export const isStandaloneAlias = createWordTest("pop meal rose port sub sole goat dough");

@@ -123,7 +123,7 @@ export const CONDIMENTS: FoodGroup[] = [
         },
       ],
       [
-        "Relish, piccalilli, branston pickle",
+        "Relish, piccalilli, branston pickle, sandwich pickle",
         {
           emoji: "🥒",
           allergens: ["mustard", "gluten"],

@@ -130,7 +130,7 @@ export const DAIRY: FoodGroup[] = [
     },
     rows: [
       ["Yogurt, plain yogurt, natural yogurt, dahi", { familyIds: [] }],
-      ["Greek yogurt, greek style yogurt, strained yogurt, fage, chobani; skyr, icelandic yogurt"],
+      ["Greek yogurt, greek style yogurt, strained yogurt, skyr, fage, chobani"],
       [
         "Flavored yogurt, fruit yogurt, fromage frais, activia, yoplait, petits filous",
         { role: "sweet-yogurt" },

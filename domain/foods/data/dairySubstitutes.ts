@@ -70,7 +70,7 @@ export const DAIRY_SUBSTITUTES: FoodGroup[] = [
         { role: "plain-yogurt", days: { fridge: 7, opened: 4 } },
       ],
       [
-        "Plant cream, vegan cream, soy cream, oat cream, cashew cream, vegan sour cream, vegan creme fraiche",
+        "Plant cream, vegan cream, soy cream, oat cream, cashew cream, vegan sour cream, vegan creme fraiche, oat creamer, soy creamer, almond creamer",
         { role: "cream", emoji: "🥛", days: { fridge: 7, opened: 4 } },
       ],
       [

@@ -99,7 +99,7 @@ export const GREENS: FoodGroup[] = [
       ["Mint, spearmint", { days: { fridge: 7, room: 2, frozen: 90 } }],
       ["Dill, dill weed", { days: { usdaId: 288, fridge: 7, frozen: 30 } }],
       ["Chives, garlic chives; wild garlic, ramps", { days: { fridge: 7, room: 2, frozen: 90 } }],
-      ["Tarragon, chervil", { days: { usdaId: 288, fridge: 7, frozen: 30 } }],
+      ["Tarragon, chervil; perilla, shiso", { days: { usdaId: 288, fridge: 7, frozen: 30 } }],
     ],
   },
   {

@@ -123,7 +123,7 @@ export const MEAT: FoodGroup[] = [
     rows: [
       ["Pork", { familyIds: ["raw-meat"], days: { usdaId: 64, fridge: 3, frozen: 120 } }],
       [
-        "Pork chops, pork steaks, pork loin chops, pork loin steaks, pork cutlets",
+        "Pork chops, pork steaks, pork loin chops, pork loin steaks, pork cutlets, pork leg steaks, pork shoulder steaks",
         { familyIds: ["pork"], days: { usdaId: 63, fridge: 3, frozen: 120 } },
       ],
       [
@@ -132,7 +132,7 @@ export const MEAT: FoodGroup[] = [
       ],
       ["Lamb, mutton", { familyIds: ["raw-meat"], days: { usdaId: 51, fridge: 3, frozen: 120 } }],
       [
-        "Lamb chops, lamb cutlets, lamb steaks, rack of lamb",
+        "Lamb chops, lamb cutlets, lamb steaks, rack of lamb, lamb leg steaks",
         { familyIds: ["lamb"], pieceGrams: 90, days: { usdaId: 51, fridge: 3, frozen: 120 } },
       ],
     ],

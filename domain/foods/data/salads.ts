@@ -71,7 +71,7 @@ export const SALADS: FoodGroup[] = [
         { ingredientIds: ["eggs", "mayonnaise"], days: { usdaId: 190, fridge: 3 } },
       ],
       [
-        "Coleslaw, slaw, cole slaw",
+        "Coleslaw, slaw, cole slaw; celeriac remoulade",
         {
           ingredientIds: ["cabbage", "carrots", "mayonnaise", "onions"],
           days: { usdaId: 603, fridge: 3 },

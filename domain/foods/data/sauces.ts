@@ -113,7 +113,7 @@ export const SAUCES: FoodGroup[] = [
         },
       ],
       [
-        "Gochujang; doubanjiang; ssamjang",
+        "Gochujang, korean chili paste; doubanjiang; ssamjang",
         {
           emoji: "🌶️",
           allergens: ["soy", "gluten"],

@@ -29,7 +29,7 @@ export const SNACKS: FoodGroup[] = [
         },
       ],
       [
-        "Candy, sweets, gummies, gummy bears, jelly beans, fruit snacks, toffee, fudge, licorice, peanut butter cups, wine gums, pralines, nougat",
+        "Candy, sweets, gummies, gummy bears, jelly beans, fruit snacks, toffee, fudge, licorice, peanut butter cups, wine gums, pralines, nougat, fruit leather",
         { emoji: "🍬", diet: "omnivore", days: { usdaId: 380, room: 180 } },
       ],
       [
@@ -47,7 +47,7 @@ export const SNACKS: FoodGroup[] = [
         { diet: "omnivore", days: { usdaId: 399, room: 180, opened: 7 } },
       ],
       [
-        "Snacks, snack mix",
+        "Snacks, snack mix, wasabi peas",
         {
           emoji: "🥨",
           diet: "omnivore",
@@ -74,7 +74,7 @@ export const SNACKS: FoodGroup[] = [
     },
     rows: [
       [
-        "Crackers, saltines, crispbread, oatcakes, breadsticks, bread sticks, water biscuits, ritz, matzo",
+        "Crackers, saltines, crispbread, oatcakes, breadsticks, bread sticks, water biscuits, ritz, matzo, pita chips, bagel chips",
         {
           emoji: "🍘",
           allergens: ["gluten", "milk", "sesame", "soy"],
@@ -124,7 +124,7 @@ export const SNACKS: FoodGroup[] = [
     },
     rows: [
       [
-        "Gelatin dessert, jello, jell o, jelly pots",
+        "Gelatin dessert, jello, jell o, jelly pots, jelly cups",
         {
           ingredientIds: ["gelatin"],
           freezing: "splits",

@@ -38,7 +38,7 @@ export const SPREADS: FoodGroup[] = [
         },
       ],
       [
-        "Salsa, pico de gallo, salsa verde",
+        "Salsa: salsa verde, green salsa; salsa roja, red salsa; pico de gallo",
         {
           emoji: "🍅",
           ingredientIds: ["tomatoes", "onions", "chili-peppers", "cilantro"],
