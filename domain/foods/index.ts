@@ -1,6 +1,3 @@
-import { listFoods } from "./catalogue";
-
-export const FOODS = listFoods();
 export { getFood, isKindOf, listFoods } from "./catalogue";
 export { findFood, findItemFood, getItemEmoji } from "./findFood";
 export { getFreezerAdvice, type FreezerAdvice } from "./freezer";
