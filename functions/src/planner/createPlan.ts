@@ -53,10 +53,10 @@ export async function createPlan(request: GeneratePlanRequest): Promise<Generate
 
   const allowedOptions = options.filter((option) => !avoidTitles.some(option.matchesTitle));
   const schedule = searchSchedule({
+    kind,
     initialSchedule: pinnedSchedule,
     freeNights,
     options: allowedOptions.filter(hasRequiredItems),
-    isOrderedByExpiry: kind === "rescue",
   });
 
   const openNights = freeNights.filter((night) => !schedule.meals[night]);

@@ -1,6 +1,6 @@
 /** Greedy assignment of items to the slots of one meal. */
 import type { Schedule } from "./schedule";
-import { isLongLife } from "./score";
+import { isLongLifePack } from "./score";
 import type { Fill, MealOption, SlotCandidates, StockItem } from "./types";
 
 export interface FillContext {
@@ -15,11 +15,19 @@ function addsFoodGroup({ item }: Fill, fills: readonly Fill[]): boolean {
   return item.proteinGroup !== null && !fills.some((fill) => fill.item.proteinGroup);
 }
 
-/** Decides on an optional `fill`. Long-life food goes in only where the meal gains by it. */
+function repeatsBase({ item }: Fill, fills: readonly Fill[]): boolean {
+  const { role } = item.ingredient.food;
+  const isBase = role === "onion" || role === "tomato";
+  return isBase && fills.some((fill) => fill.item.ingredient.food.role === role);
+}
+
+/** Decides on an optional `fill`. Food that is not at risk goes in only where the meal gains by it. */
 function isWorthAdding(fill: Fill, fills: readonly Fill[], isSlotEmpty: boolean): boolean {
-  if (!isLongLife(fill.item)) return true;
-  if (fill.slot.part === "accent") return isSlotEmpty || fill.item.useLimit > 1;
-  return isSlotEmpty && (fill.item.useLimit > 1 || addsFoodGroup(fill, fills));
+  const { slot, item } = fill;
+  if (item.isAtRisk) return true;
+  if (repeatsBase(fill, fills)) return false;
+  if (slot.part === "accent") return isSlotEmpty || !isLongLifePack(item);
+  return isSlotEmpty && (!isLongLifePack(item) || addsFoodGroup(fill, fills));
 }
 
 /** Appends the best available items for one slot to `fills`. Returns false if it needs more. */

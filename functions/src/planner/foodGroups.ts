@@ -32,6 +32,10 @@ export function getStarchGroup(food: Food): string | null {
   return STARCH_ROLES.has(food.role) ? food.role : null;
 }
 
+export function isVegetable(food: Food): boolean {
+  return food.role === "tomato-base" || (food.category === "produce" && food.role !== "potato");
+}
+
 export function getProteinGroup(food: Food): string | null {
   if (food.category === "fish" || food.role === "tinned-fish") return "fish";
   if (MEATLESS_PROTEIN_ROLES.has(food.role)) return food.role;

@@ -8,14 +8,16 @@ export function createMeal(option: MealOption, fills: readonly Fill[]): Meal {
   let lastNight = Infinity;
   let proteinGroup: string | null = null;
   let starchGroup: string | null = null;
+  let hasVegetable = false;
   for (const { slot, item } of fills) {
     lastNight = Math.min(lastNight, item.lastNight);
     if (slot.part === "main") {
       proteinGroup ??= item.proteinGroup;
       starchGroup ??= item.starchGroup;
+      hasVegetable ||= item.isVegetable;
     }
   }
-  return { option, fills, lastNight, proteinGroup, starchGroup };
+  return { option, fills, lastNight, proteinGroup, starchGroup, hasVegetable };
 }
 
 function isMainComponent(fill: Fill): boolean {

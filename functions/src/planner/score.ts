@@ -1,21 +1,26 @@
 /** The objective. A typical at-risk item scores 1, so the terms here only settle near ties. */
+import type { Food } from "@/domain/foods";
+import type { PlanKind } from "@/domain/model";
 import type { Schedule } from "./schedule";
 import type { Fill, Meal, StockItem } from "./types";
 
-const SAME_PROTEIN_PENALTY = 0.03;
-const SAME_KIND_PENALTY = 0.03;
-const SAME_STARCH_PENALTY = 0.008;
+const SAME_PROTEIN_PENALTY = 0.02;
+const SAME_KIND_PENALTY = 0.02;
+const SAME_LEAD_FOOD_PENALTY = 0.02;
+const SAME_STARCH_PENALTY = 0.004;
 /** Multiplies those penalties for consecutive nights. */
 const ADJACENT_NIGHT_FACTOR = 4;
 
 /** Earned for each of a protein, a starch and a vegetable. */
-const FOOD_GROUP_BONUS = 0.06;
+const FOOD_GROUP_BONUS = 0.05;
 const ACCENT_BONUS = 0.008;
 const LONG_LIFE_PENALTY = 0.02;
 /** The most that a meal loses by waiting until the last night of its soonest item. */
 const DELAY_PENALTY = 0.03;
 /** Share of an item's score that freezing it earns, since eating it is better. */
 const FREEZING_SHARE = 0.4;
+/** For a day of a rescue plan that leaves part of its soonest item. */
+const PARTIAL_RESCUE_PENALTY = 0.3;
 
 const LONG_LIFE_MIN_DAYS = 30;
 
@@ -26,17 +31,19 @@ export interface PlanScore {
   quality: number;
 }
 
-export function isLongLife(item: StockItem): boolean {
-  return item.lastNight >= LONG_LIFE_MIN_DAYS;
-}
-
-function isVegetable({ slot, item }: Fill): boolean {
-  return slot.part === "main" && item.ingredient.food.category === "produce" && !item.starchGroup;
+/** True for an item, such as a tin, that keeps for long and that one dish would use up. */
+export function isLongLifePack(item: StockItem): boolean {
+  return item.lastNight >= LONG_LIFE_MIN_DAYS && item.useLimit === 1;
 }
 
 function scoreFill({ slot, item }: Fill): number {
   if (slot.part === "accent") return ACCENT_BONUS;
-  return isLongLife(item) && item.useLimit === 1 ? -LONG_LIFE_PENALTY : 0;
+  return isLongLifePack(item) ? -LONG_LIFE_PENALTY : 0;
+}
+
+/** A dish's first slot holds the food that it is built around. */
+function getLeadFood(meal: Meal): Food | undefined {
+  return meal.fills[0]?.item.ingredient.food;
 }
 
 function scoreSimilarity(first: Meal, second: Meal): number {
@@ -44,6 +51,7 @@ function scoreSimilarity(first: Meal, second: Meal): number {
   if (first.proteinGroup && first.proteinGroup === second.proteinGroup) {
     penalty += SAME_PROTEIN_PENALTY;
   }
+  if (getLeadFood(first) === getLeadFood(second)) penalty += SAME_LEAD_FOOD_PENALTY;
   if (first.starchGroup && first.starchGroup === second.starchGroup) penalty += SAME_STARCH_PENALTY;
   return penalty;
 }
@@ -64,7 +72,7 @@ function scoreAppeal(meal: Meal, night: number): number {
   const foodGroupCount =
     Number(meal.proteinGroup !== null) +
     Number(meal.starchGroup !== null) +
-    Number(meal.fills.some(isVegetable));
+    Number(meal.hasVegetable);
   let score = FOOD_GROUP_BONUS * foodGroupCount - (DELAY_PENALTY * night) / (meal.lastNight + 1);
   for (const fill of meal.fills) score += scoreFill(fill);
   return score;
@@ -90,7 +98,13 @@ function scoreUse(schedule: Schedule, item: StockItem): number {
   return (item.scoreByUseCount[useCount] ?? 0) / useCount;
 }
 
-export function scoreSchedule(schedule: Schedule): PlanScore {
+function finishesSoonestItem(schedule: Schedule, meal: Meal, night: number): boolean {
+  return meal.fills.some(
+    ({ item }) => item.lastNight === meal.lastNight && schedule.isFinishedOn(item, night),
+  );
+}
+
+export function scoreSchedule(schedule: Schedule, kind: PlanKind): PlanScore {
   const score = { coverage: 0, quality: 0 };
   schedule.meals.forEach((meal, night) => {
     if (!meal) return;
@@ -101,6 +115,9 @@ export function scoreSchedule(schedule: Schedule): PlanScore {
     for (const { item } of meal.fills) {
       score.quality +=
         meal.option.type === "freeze" ? scoreFreezing(item) : scoreUse(schedule, item);
+    }
+    if (kind === "rescue" && !finishesSoonestItem(schedule, meal, night)) {
+      score.quality -= PARTIAL_RESCUE_PENALTY;
     }
   });
   return score;

@@ -2,6 +2,7 @@
  * Large neighbourhood search with simulated annealing: each iteration clears a few nights and
  * refills them greedily. The iteration count and the seed are fixed, so the result is deterministic.
  */
+import type { PlanKind } from "@/domain/model";
 import { fillOption, type FillContext } from "./fills";
 import { createRandom, sampleValues, type GetRandom } from "./random";
 import { createMeal, type Schedule } from "./schedule";
@@ -13,18 +14,17 @@ const ITERATION_COUNT = 1000;
 const MAX_CLEARED_NIGHTS = 4;
 /** Options tried for each cleared night. */
 const OPTION_SAMPLE_SIZE = 16;
-const SKIP_PROBABILITY = 0.08;
+const SKIP_PROBABILITY = 0.12;
 const START_TEMPERATURE = 0.2;
 const END_TEMPERATURE = 0.005;
 
-export interface SearchProblem {
+interface SearchProblem {
+  kind: PlanKind;
   /** Holds the pinned meals. */
   initialSchedule: Schedule;
   /** Nights that are neither pinned nor skipped, in ascending order. */
   freeNights: readonly number[];
   options: readonly MealOption[];
-  /** Requires the meals on `freeNights` to be in ascending order of `lastNight`. */
-  isOrderedByExpiry: boolean;
 }
 
 function chooseMeal(options: readonly MealOption[], context: FillContext): Meal | undefined {
@@ -92,20 +92,20 @@ function createNeighbour(
     schedule.setMeal(night, chooseMeal(sampledOptions, { schedule, night, shouldSkip }));
   }
   for (const night of freeNights) extendMeal({ schedule, night, shouldSkip });
-  if (problem.isOrderedByExpiry) sortMealsByExpiry(schedule, freeNights);
+  if (problem.kind === "rescue") sortMealsByExpiry(schedule, freeNights);
   return schedule;
 }
 
 export function searchSchedule(problem: SearchProblem): Schedule {
   const getRandom = createRandom(SEED);
-  const { initialSchedule } = problem;
-  let current = { schedule: initialSchedule, score: scoreSchedule(initialSchedule) };
+  const { kind, initialSchedule } = problem;
+  let current = { schedule: initialSchedule, score: scoreSchedule(initialSchedule, kind) };
   let best = current;
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
     const temperature =
       START_TEMPERATURE * (END_TEMPERATURE / START_TEMPERATURE) ** (iteration / ITERATION_COUNT);
     const schedule = createNeighbour(current.schedule, problem, getRandom);
-    const score = scoreSchedule(schedule);
+    const score = scoreSchedule(schedule, kind);
     if (isBetterScore(score, current.score, -temperature * Math.log(getRandom()))) {
       current = { schedule, score };
     }

@@ -4,21 +4,21 @@ import { getPortions, getPortionsLeftAfterDish } from "@/domain/foods";
 import { getDaysLeft, isPastDate } from "@/domain/freshness";
 import type { PantryEntry } from "@/domain/wire";
 import { resolvePantry } from "../cookbook";
-import { getMinMainPortions, getProteinGroup, getStarchGroup } from "./foodGroups";
+import { getMinMainPortions, getProteinGroup, getStarchGroup, isVegetable } from "./foodGroups";
 import type { StockItem } from "./types";
 
 // Scores are in units of the median at-risk item's value, so the currency does not matter.
 
-/** Added to every at-risk item, so that the cheapest one still outweighs variety. */
+/** Added to every at-risk item, so that the cheapest one outweighs food that can wait. */
 const AT_RISK_BASE_WEIGHT = 0.05;
 /** Stands in for an `estValue` of 0, which thawed food has. */
 const UNPRICED_WEIGHT = 0.5;
 /** Weight of an item that expires just after the plan. It halves with each further week. */
 const AFTER_PLAN_WEIGHT = 0.04;
 /** Share of an item's weight that only finishing it earns. The rest is earned by the portion. */
-const FINISHING_SHARE = 0.5;
+const FINISHING_SHARE = 0.75;
 
-export interface StockRequest {
+interface StockRequest {
   pantry: readonly PantryEntry[];
   today: LocalDate;
   nightCount: number;
@@ -27,11 +27,12 @@ export interface StockRequest {
 
 /** Returns the portions of `entry` after 0, 1, 2... uses, up to its last use or `nightCount`. */
 function listPortionsLeft(entry: PantryEntry, { nightCount, servings }: StockRequest): number[] {
-  let portions = getPortions(entry);
-  const portionsLeft = [portions];
-  while (portions > 0 && portionsLeft.length <= nightCount) {
-    portions = getPortionsLeftAfterDish({ ...entry, portions }, servings);
+  const portionsLeft = [getPortions(entry)];
+  let remainder = entry;
+  while (remainder.portions !== 0 && portionsLeft.length <= nightCount) {
+    const portions = getPortionsLeftAfterDish(remainder, servings);
     portionsLeft.push(portions);
+    remainder = { ...entry, portions };
   }
   return portionsLeft;
 }
@@ -85,6 +86,7 @@ export function createStock(request: StockRequest): StockItem[] {
       scorePerUse: (scoreByUseCount[maxUseCount] ?? 0) / maxUseCount,
       proteinGroup: getProteinGroup(food),
       starchGroup: getStarchGroup(food),
+      isVegetable: isVegetable(food),
     };
   });
 

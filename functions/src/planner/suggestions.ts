@@ -4,6 +4,7 @@ import type { PurchaseSuggestion } from "@/domain/model";
 import { getSlotPurchase, renderSuggestionTitle, type Dish } from "../cookbook";
 import { toAssignment } from "./days";
 import { fillSlot, type FillContext } from "./fills";
+import { getProteinGroup, getStarchGroup, isVegetable } from "./foodGroups";
 import { createMeal, type Schedule } from "./schedule";
 import { estimateMealScore } from "./score";
 import type { Fill, Meal, MealOption } from "./types";
@@ -12,9 +13,11 @@ const MAX_PURCHASES = 2;
 const SUGGESTIONS_PER_NIGHT = 4;
 const PLANT_ONLY_PER_NIGHT = 2;
 
-const PURCHASE_PENALTY = 0.3;
-/** For each earlier suggestion of the same dish, and again of the same food. */
-const REPEAT_PENALTY = 0.5;
+const PURCHASE_PENALTY = 0.15;
+/** For each of a protein, a starch and a vegetable, so that a bare steak ranks below a meal. */
+const FOOD_GROUP_BONUS = 0.25;
+const REPEATED_DISH_PENALTY = 1;
+const REPEATED_FOOD_PENALTY = 0.25;
 
 interface Proposal {
   dish: Dish;
@@ -22,6 +25,15 @@ interface Proposal {
   meal: Meal;
   purchases: Food[];
   score: number;
+}
+
+/** Foods with no role, such as liver, are niche ones; cooked foods are leftovers. */
+function isOrdinaryPurchase(food: Food): boolean {
+  return !food.isGeneric && food.role !== "none" && food.category !== "cooked";
+}
+
+function countFoodGroups(foods: readonly Food[]): number {
+  return [getProteinGroup, getStarchGroup, isVegetable].filter((test) => foods.some(test)).length;
 }
 
 function createProposal(option: MealOption, schedule: Schedule, night: number): Proposal | null {
@@ -34,10 +46,14 @@ function createProposal(option: MealOption, schedule: Schedule, night: number): 
     if (!fillSlot(candidates, fills, context)) purchases.push(getSlotPurchase(candidates.slot));
   }
   if (purchases.length === 0 || purchases.length > MAX_PURCHASES) return null;
-  if (purchases.some((food) => food.isGeneric || food.category === "cooked")) return null;
+  if (!purchases.every(isOrdinaryPurchase)) return null;
 
   const meal = createMeal(option, fills);
-  const score = estimateMealScore(schedule, meal, night) - PURCHASE_PENALTY * purchases.length;
+  const foods = [...purchases, ...fills.map(({ item }) => item.ingredient.food)];
+  const score =
+    estimateMealScore(schedule, meal, night) +
+    FOOD_GROUP_BONUS * countFoodGroups(foods) -
+    PURCHASE_PENALTY * purchases.length;
   return { dish, meal, purchases, score };
 }
 
@@ -45,16 +61,17 @@ function isPlantOnly({ purchases }: Proposal): boolean {
   return purchases.every((food) => food.diet === "vegan");
 }
 
-function countRepeats(proposal: Proposal, earlierProposals: readonly Proposal[]): number {
-  let repeatCount = 0;
+function scoreRepetition(proposal: Proposal, earlierProposals: readonly Proposal[]): number {
+  let penalty = 0;
   for (const { dish, purchases } of earlierProposals) {
-    if (dish === proposal.dish) repeatCount++;
-    repeatCount += purchases.filter((food) => proposal.purchases.includes(food)).length;
+    if (dish === proposal.dish) penalty += REPEATED_DISH_PENALTY;
+    const repeatedFoods = purchases.filter((food) => proposal.purchases.includes(food));
+    penalty += REPEATED_FOOD_PENALTY * repeatedFoods.length;
   }
-  return repeatCount;
+  return penalty;
 }
 
-/** Returns the best of `proposals`, best first, keeping the last places for plant-only ones. */
+/** Returns the best of `proposals`, best first, keeping the last positions for plant-only ones. */
 function selectProposals(
   proposals: readonly Proposal[],
   earlierProposals: readonly Proposal[],
@@ -68,7 +85,7 @@ function selectProposals(
       .filter((proposal) => !needsPlantOnly || isPlantOnly(proposal))
       .map((proposal) => ({
         proposal,
-        score: proposal.score - REPEAT_PENALTY * countRepeats(proposal, shown),
+        score: proposal.score - scoreRepetition(proposal, shown),
       }))
       .sort((first, second) => second.score - first.score);
     if (best) selected.push(best.proposal);

@@ -22,6 +22,7 @@ export interface StockItem {
   proteinGroup: string | null;
   /** Equal for foods that count as the same starch; null for other foods. */
   starchGroup: string | null;
+  isVegetable: boolean;
 }
 
 export interface SlotCandidates {
@@ -56,4 +57,5 @@ export interface Meal {
   lastNight: number;
   proteinGroup: string | null;
   starchGroup: string | null;
+  hasVegetable: boolean;
 }
