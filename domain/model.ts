@@ -201,8 +201,8 @@ export interface Plan {
   ingredients: ItemSummary[];
   /** Time of the planner's last answer. Items added later are not in the plan. */
   plannedAt?: Timestamp;
-  /** Dishes that the user swapped out, oldest first. */
-  swappedTitles?: string[];
+  /** Dishes that the user swapped out, and on which day. Oldest first. */
+  swaps?: { title: string; swappedOn: LocalDate }[];
 }
 
 export interface Mascot {

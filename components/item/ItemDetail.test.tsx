@@ -14,11 +14,9 @@ function renderItem(overrides) {
 }
 
 async function pickPackDate(date) {
-  const openDialog = jest.spyOn(DateTimePickerAndroid, "open").mockImplementation(() => {});
-  jest.spyOn(DateTimePickerAndroid, "dismiss").mockResolvedValue(true);
   await pressControl("Pack date");
   if (Platform.OS === "android") {
-    await act(async () => openDialog.mock.lastCall[0].onValueChange({}, date));
+    await act(async () => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date));
   } else {
     fireEvent(screen.UNSAFE_getByProps({ display: "inline" }), "valueChange", {}, date);
     await pressControl("Set date");

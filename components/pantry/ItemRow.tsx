@@ -12,18 +12,17 @@ import { FoodCard } from "./FoodCard";
 interface ItemRowProps {
   item: FoodItem;
   today: LocalDate;
-  onPress?(): void;
 }
 
 /** An active item, with Rescue when it is urgent and Thrown out when it is past its date. */
-export function ItemRow({ item, today, onPress = () => openItem(item.id) }: ItemRowProps) {
+export function ItemRow({ item, today }: ItemRowProps) {
   const daysLeft = getDaysLeft(item, today);
   return (
     <FoodCard
       item={item}
       daysLeft={daysLeft}
       details={[item.quantity, LOCATION_LABELS[item.location]]}
-      onPress={onPress}
+      onPress={() => openItem(item.id)}
       actions={<QuickAction item={item} urgency={getUrgency(daysLeft)} />}
     />
   );

@@ -1,75 +1,73 @@
-import { useRecyclingState } from "@shopify/flash-list";
-import { memo, useRef } from "react";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated from "react-native-reanimated";
 
+import { Touchable } from "@/components/ui/Touchable";
 import type { LocalDate } from "@/domain/dates";
 import type { FoodItem } from "@/domain/model";
 import type { ClosingStatus } from "@/domain/pantry";
-import { openItem } from "@/hooks/navigation";
+import { useRowSwipe, type SwipeSide } from "@/hooks/pantry/useRowSwipe";
 import { radii, sizes } from "@/styles/metrics";
 
 import { ItemRow } from "./ItemRow";
 import { SwipeAction } from "./SwipeAction";
 
-type SwipeDirection = "left" | "right";
-
-const STATUSES_BY_DIRECTION: Record<SwipeDirection, ClosingStatus[]> = {
-  right: ["eaten"],
-  left: ["wasted", "deleted"],
+const STATUSES_BY_SIDE: Record<SwipeSide, ClosingStatus[]> = {
+  left: ["eaten"],
+  right: ["wasted", "deleted"],
 };
+
+const WIDTHS_BY_SIDE = {
+  left: STATUSES_BY_SIDE.left.length * sizes.swipeAction,
+  right: STATUSES_BY_SIDE.right.length * sizes.swipeAction,
+};
+
+interface SwipeableItemRowProps {
+  item: FoodItem;
+  today: LocalDate;
+}
 
 export const SwipeableItemRow = memo(function SwipeableItemRow({
   item,
   today,
-}: {
-  item: FoodItem;
-  today: LocalDate;
-}) {
-  const swipeable = useRef<SwipeableMethods>(null);
-  // The list reuses this component for other items, which must not inherit an open swipe.
-  const [isSwiped, setIsSwiped] = useRecyclingState(false, [item.id], () =>
-    swipeable.current?.reset(),
-  );
-
-  // The width is always reserved, because the gesture measures it before `isSwiped` is set.
-  const renderActions = (direction: SwipeDirection) => (
-    <View
-      style={[
-        styles.actions,
-        { width: STATUSES_BY_DIRECTION[direction].length * sizes.swipeAction },
-      ]}
-    >
-      {isSwiped &&
-        STATUSES_BY_DIRECTION[direction].map((status) => (
-          <SwipeAction key={status} item={item} status={status} />
-        ))}
-    </View>
-  );
+}: SwipeableItemRowProps) {
+  const { gesture, rowStyle, openSide, closeRow } = useRowSwipe(item.id, WIDTHS_BY_SIDE);
 
   return (
-    <Swipeable
-      ref={swipeable}
-      overshootLeft={false}
-      overshootRight={false}
-      containerStyle={styles.container}
-      renderLeftActions={() => renderActions("right")}
-      renderRightActions={() => renderActions("left")}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableClose={() => setIsSwiped(false)}
-    >
-      <ItemRow
-        item={item}
-        today={today}
-        onPress={() => {
-          if (!isSwiped) openItem(item.id);
-        }}
-      />
-    </Swipeable>
+    <View>
+      {openSide && (
+        <View style={[styles.actions, styles[openSide]]}>
+          {STATUSES_BY_SIDE[openSide].map((status) => (
+            <SwipeAction key={status} item={item} status={status} />
+          ))}
+        </View>
+      )}
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Animated.View style={rowStyle}>
+          <ItemRow item={item} today={today} />
+          {openSide && (
+            <Touchable
+              aria-label="Hide actions"
+              onPress={closeRow}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  container: { overflow: "visible" },
-  actions: { flexDirection: "row", borderRadius: radii.card, overflow: "hidden" },
+  actions: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    flexDirection: "row",
+    borderRadius: radii.card,
+    overflow: "hidden",
+  },
+  left: { left: 0 },
+  right: { right: 0 },
 });

@@ -1,10 +1,16 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
+import createIconSet from "@expo/vector-icons/createIconSet";
 
+import glyphMap from "@/assets/fonts/icons.json";
 import { useColors } from "@/context/ColorsContext";
 import type { Colors } from "@/styles/colors";
 import { sizes } from "@/styles/metrics";
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+const Ionicons = createIconSet(glyphMap, "icons", require("@/assets/fonts/icons.ttf"));
+
+export const ICON_FONT = Ionicons.font;
+
+/** The Ionicons that the app ships. After naming another one, run `npm run icons`. */
+export type IconName = keyof typeof glyphMap;
 
 interface IconProps {
   name: IconName;

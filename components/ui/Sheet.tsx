@@ -3,7 +3,9 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStylesHook } from "@/context/ColorsContext";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import { radii, spacing } from "@/styles/metrics";
+import { MAX_CHROME_FONT_SCALE } from "@/styles/typography";
 
 import { Heading } from "./Heading";
 import { IconButton } from "./IconButton";
@@ -24,19 +26,28 @@ interface SheetProps {
 /** A bottom sheet that is open while it is mounted. iOS shows a second modal only if nested in it. */
 export function Sheet({ title, onClose, isScrollable = true, footer, children }: SheetProps) {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const insets = useSafeAreaInsets();
   return (
     <ModalFrame title={title} position="flex-end" onClose={onClose}>
       <View style={[styles.sheet, !isScrollable && styles.fill, { paddingBottom: insets.bottom }]}>
         <Row style={styles.header}>
-          <Heading variant="title" numberOfLines={2} style={styles.fill}>
+          <Heading
+            variant={isCompact ? "figure" : "title"}
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+            style={styles.fill}
+          >
             {title}
           </Heading>
           <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
         </Row>
         <View style={isScrollable ? styles.shrink : styles.fill}>
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           ) : (
