@@ -5,6 +5,7 @@ import {
   CARROTS,
   CHICKEN,
   GARLIC,
+  GRAINS,
   MELTING_CHEESE,
   MINCE,
   ONIONS,
@@ -12,6 +13,7 @@ import {
   PEAS,
   SAVOURY_BREAD,
   SAVOURY_MILK,
+  SIDE_RICE,
   TOMATO_BASE,
   WHITE_POTATOES,
 } from "./foodGroups";
@@ -136,11 +138,12 @@ export const BAKED_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind:
       onion: allowAccent(BULB_ONIONS),
       herbs: allowAccent("dried-oregano dried-herbs cumin"),
       cheese: requireAccent(["feta", MELTING_CHEESE]),
+      side: allowMain([SIDE_RICE, GRAINS]),
     },
     steps: [
       `${HOT_OVEN} Halve {veg=1} lengthways and scoop out the middles. Rub with oil and salt and roast for 20 minutes. {onion+tomato+filling:dice}.`,
       `Meanwhile, fry {filling+onion} in ${OIL} over a medium-high heat for 8 minutes. Add [{tomato+herbs}, then ]salt and a splash of water, and cook for 5 minutes.`,
-      `Pack into the halves. ${FINISH_WITH_CHEESE} Bake for 15 minutes, until tender and browned.`,
+      `Pack into the halves. ${FINISH_WITH_CHEESE} Bake for 15 minutes, until tender and browned. ${COOK_SIDE}`,
     ],
   },
   {

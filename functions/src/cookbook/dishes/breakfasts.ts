@@ -175,7 +175,6 @@ export const BREAKFAST_DISHES = defineDishes({ meal: "breakfast", type: "recipe"
       "Strain into mugs[, stir in {sweet}] and top up with hot water if it is too strong.",
     ],
   },
-
   {
     id: "turkish-eggs",
     kind: "eggs",
@@ -196,7 +195,6 @@ export const BREAKFAST_DISHES = defineDishes({ meal: "breakfast", type: "recipe"
       `[Sizzle {spice} in the pan for a few seconds.] Spoon the hot fat over {eggs}. ${SERVE_WITH_SIDE}`,
     ],
   },
-
   {
     id: "saucy-eggs",
     kind: "eggs",

@@ -183,7 +183,7 @@ export const COLD_PLATE_DISHES = defineDishes({ meal: "lunch", type: "combo", ki
     minutes: 5,
     title: "{dip:name} with {dipper:name} for dipping",
     slots: {
-      dip: requireMain("hummus @dip aioli ranch-dressing"),
+      dip: requireMain("hummus @dip aioli"),
       dipper: requireMain([DIPPING_VEGETABLES, "cherry-tomatoes @flatbread", SAVOURY_BREAD], 2),
       olives: allowAccent("olives"),
     },

@@ -43,7 +43,7 @@ export const COOKED_FRUIT_DISHES = defineDishes(
       steps: [
         "{fruit:chunk}. Put {fruit+sweet+spice} in a small pan with {=1 tbsp} water.",
         "Cover and simmer over a medium-low heat for {fruit:boil}, until soft and juicy.",
-        "[Spoon over {topping}.|Eat warm, or chill and use within three days.]",
+        "[Serve warm with {topping}.|Eat warm, or chill and use within three days.]",
       ],
     },
     {
@@ -97,7 +97,6 @@ export const COOKED_FRUIT_DISHES = defineDishes(
         "Serve warm with the juices[ and {topping}].",
       ],
     },
-
     {
       id: "fruit-in-juice",
       cuisine: "French",

@@ -55,13 +55,13 @@ export const DAIRY_DISHES = defineDishes({ meal: "snack", type: "recipe", kind: 
     title: "Thick, salted {yogurt} dip[ with {topping+side:name}]",
     slots: {
       yogurt: requireMain("yogurt greek-yogurt"),
-      topping: allowAccent("pesto zaatar harissa olives"),
+      topping: allowAccent("pesto zaatar harissa"),
       side: allowMain([FLATBREADS, SAVOURY_BREAD, "crackers"]),
     },
     steps: [
       "Stir a good pinch of salt into {yogurt} and spoon into a sieve lined with a clean cloth.",
       "Set over a bowl and leave to drain in the fridge for 4 hours, until thick enough to spread.",
-      `Swirl onto a plate and top with [{topping} and ]a generous drizzle of oil. ${SERVE_WITH_SIDE}`,
+      `Swirl onto a plate and top with [{topping=0.5 tbsp} and ]a generous drizzle of oil. ${SERVE_WITH_SIDE}`,
     ],
   },
   {

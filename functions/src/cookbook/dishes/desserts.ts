@@ -40,7 +40,7 @@ export const DESSERT_DISHES = defineDishes({ meal: "dessert", type: "recipe", ki
     title: "Custardy {bread} pudding[ with {fruit:name}]",
     slots: {
       bread: requireMain(
-        "bread white-bread whole-wheat-bread brioche baguette bread-rolls croissants cinnamon-rolls pastries donuts",
+        "bread white-bread whole-wheat-bread brioche baguette bread-rolls croissants cinnamon-rolls donuts",
       ),
       milk: requireMain("@milk"),
       eggs: requireAccent("eggs"),
@@ -159,7 +159,6 @@ export const DESSERT_DISHES = defineDishes({ meal: "dessert", type: "recipe", ki
       "Bake for 25 minutes, until pale gold. Cool on the tray.",
     ],
   },
-
   {
     id: "juice-granita",
     cuisine: "Italian",

@@ -44,11 +44,12 @@ export const EGG_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "
       meat: allowMain(CURED_PORK),
       cheese: allowAccent([MELTING_CHEESE, SALAD_CHEESE, "@hard-cheese"]),
       herb: allowAccent([MILD_HERBS, "basil"]),
+      side: allowMain(SAVOURY_BREAD),
     },
     steps: [
       `{veg+meat:cut}. Fry {meat+veg} in ${OIL} in an ovenproof pan over a medium-high heat for {meat+veg:fry}.`,
       "{herb+cheese:cut}. Beat {eggs} with [{herb} and ]a pinch of salt, pour into the pan and cook on low for 6 minutes, until the edges set.",
-      "[Scatter over {cheese}.] Slide under a hot grill for 4 minutes, until puffed, golden and set in the middle. Cut into wedges.",
+      `[Scatter over {cheese}.] Slide under a hot grill for 4 minutes, until puffed, golden and set in the middle. Cut into wedges. ${SERVE_WITH_SIDE}`,
     ],
   },
   {
@@ -146,7 +147,6 @@ export const EGG_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "
   },
   {
     id: "omelette",
-    meal: "lunch",
     cuisine: "French",
     minutes: 10,
     title: "[Folded {filling+cheese+herb}|Soft folded] omelette",
@@ -156,11 +156,12 @@ export const EGG_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "
       cheese: allowMain([MELTING_CHEESE, SALAD_CHEESE, "brie"]),
       herb: allowMain([MILD_HERBS, "basil cilantro"]),
       butter: allowAccent(BUTTER),
+      side: allowMain(SAVOURY_BREAD),
     },
     steps: [
       "{herb+filling+cheese:cut}. Beat {eggs} with [{herb} and ]a pinch of salt.",
       `Heat ${BUTTER_OR_OIL} in a frying pan over a medium heat. Pour in one omelette's worth at a time and draw the edges to the middle for 2 minutes.`,
-      "[Scatter {filling+cheese} over one half.] Fold over and cook for 1 more minute, until set.",
+      `[Scatter {filling+cheese} over one half.] Fold over and cook for 1 more minute, until set. ${SERVE_WITH_SIDE}`,
     ],
   },
   {
@@ -213,11 +214,12 @@ export const EGG_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "
       cheese: requireMain([MELTING_CHEESE, "goat-cheese feta"]),
       veg: requireMain(["leeks onions", PAN_VEGETABLES, GREENS]),
       meat: allowMain("@bacon ham"),
+      side: allowMain(SAVOURY_BREAD),
     },
     steps: [
       `${MODERATE_OVEN} {veg+meat:cut}. Fry {meat+veg} in ${OIL} over a medium-high heat for {meat+veg:fry}, then tip into an oiled baking dish.`,
       "{cheese:cut}. Whisk {eggs} with {dairy=100 ml} and a pinch of salt, stir in {cheese} and pour into the dish.",
-      "Bake for 30 minutes, until golden and set in the middle.",
+      `Bake for 30 minutes, until golden and set in the middle. ${SERVE_WITH_SIDE}`,
     ],
   },
   {

@@ -42,11 +42,11 @@ export const FISH_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
     title: "Pan-fried {fish:name}[ with {veg:name}]",
     slots: {
       fish: requireMain([FISH_FILLETS, "@oily-fish"]),
-      veg: allowMain([GREEN_VEGETABLES, GREENS]),
+      veg: allowMain([GREEN_VEGETABLES, GREENS, "samphire"]),
       butter: allowAccent("butter"),
       citrus: allowAccent("lemons"),
       herb: allowAccent(MILD_HERBS),
-      side: allowMain([GRAINS, SIDE_RICE, "mashed-potatoes"]),
+      side: allowMain([GRAINS, SIDE_RICE, SAVOURY_BREAD, "mashed-potatoes orzo"]),
     },
     steps: [
       `${START_SIDE} [{veg:chunk}.] {fish:whole} and season with salt.`,

@@ -105,4 +105,4 @@ export const TABLE_FRUIT = [
   "@orchard-fruit @tropical-fruit @melon @grape @sweet-citrus pomegranate fruit-salad",
 ];
 export const DESSERT_TOPPINGS =
-  "@plain-yogurt heavy-cream cream light-cream creme-fraiche mascarpone custard ice-cream";
+  "@plain-yogurt heavy-cream cream light-cream creme-fraiche clotted-cream mascarpone custard ice-cream";

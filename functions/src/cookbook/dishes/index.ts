@@ -5,6 +5,8 @@ import { COLD_PLATE_DISHES } from "./coldPlates";
 import { COLD_SALAD_DISHES } from "./coldSalads";
 import { COLD_SWEET_DISHES } from "./coldSweets";
 import { COOKED_FRUIT_DISHES } from "./cookedFruit";
+import { CUPBOARD_PASTA_DISHES } from "./cupboardPasta";
+import { CUPBOARD_SUPPER_DISHES } from "./cupboardSuppers";
 import { CURRY_DISHES } from "./curries";
 import { DAIRY_DISHES } from "./dairy";
 import { DESSERT_DISHES } from "./desserts";
@@ -35,6 +37,8 @@ export const DISHES: readonly Dish[] = [
   ...COLD_SALAD_DISHES,
   ...COLD_SWEET_DISHES,
   ...COOKED_FRUIT_DISHES,
+  ...CUPBOARD_PASTA_DISHES,
+  ...CUPBOARD_SUPPER_DISHES,
   ...CURRY_DISHES,
   ...DAIRY_DISHES,
   ...DESSERT_DISHES,

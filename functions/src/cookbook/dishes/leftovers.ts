@@ -45,12 +45,12 @@ export const LEFTOVER_DISHES = defineDishes({ meal: "dinner", type: "recipe", ki
     minutes: 10,
     title: "A hot bowl of {soup:name}[ with {side:name}]",
     slots: {
-      soup: requireMain("soup vegetable-soup"),
+      soup: requireMain("canned-soup soup vegetable-soup"),
       side: allowMain([SAVOURY_BREAD, "bread-rolls"]),
       butter: allowAccent(BUTTER),
     },
     steps: [
-      "Pour {soup} into a pan and bring to a simmer over a medium heat, adding water if it has thickened.",
+      "Pour {soup} into a pan and bring to a simmer over a medium heat, adding water if it is too thick.",
       `Simmer for 4 minutes, stirring, until steaming hot right through. ${COOK_SIDE}`,
       "Taste for salt and ladle into warm bowls. [Serve with {side}[ and {butter}].|Stir in {butter=5 g} for richness.]",
     ],
@@ -140,7 +140,7 @@ export const LEFTOVER_DISHES = defineDishes({ meal: "dinner", type: "recipe", ki
     title: "{food:name}, piping hot",
     slots: {
       food: requireMain(
-        "leftovers takeout ready-meal unlisted-cooked bolognese-sauce porridge canned-soup baked-beans",
+        "leftovers takeout ready-meal unlisted-cooked bolognese-sauce porridge baked-beans",
       ),
     },
     steps: [

@@ -152,7 +152,6 @@ export const LUNCH_DISHES = defineDishes({ meal: "lunch", type: "recipe", kind: 
       `Take off the heat[, stir in {sauce}] and taste for salt. ${FINISH_WITH_CHEESE}`,
     ],
   },
-
   {
     id: "topped-toast",
     meal: "breakfast",

@@ -124,7 +124,6 @@ export const MEATLESS_PASTA_DISHES = defineDishes(
         `[Add {veg} and cook for {veg:fry}.] Season with salt and tip into bowls. ${FINISH_WITH_CHEESE}`,
       ],
     },
-
     {
       id: "lemon-pasta",
       cuisine: "Italian",

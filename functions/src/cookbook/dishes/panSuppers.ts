@@ -51,11 +51,12 @@ export const PAN_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "
       ),
       garlic: allowAccent("garlic"),
       butter: allowAccent("butter"),
+      side: allowMain([SIDE_RICE, GRAINS, SAVOURY_BREAD]),
     },
     steps: [
-      "{veg+garlic:cut}. {meat:whole} and season well with salt.",
-      `Fry in ${OIL} over a medium-high heat for {meat:sear} a side, or until done. [Add {butter+garlic} for the last minute and baste.] Lift onto a warm plate.`,
-      "[While the meat rests, cook {veg} in the same pan with a splash of water for {veg:fry}.|Rest for 5 minutes.] Serve with the pan juices poured over.",
+      `${START_SIDE} {veg+garlic:cut}. {meat:whole} and season well with salt.`,
+      `Fry in ${OIL} over a medium-high heat for {meat:sear} a side, or until done. [Add {butter+garlic} for the last minute and baste.] Lift onto a warm plate. ${HEAT_SIDE}`,
+      `[While the meat rests, cook {veg} in the same pan with a splash of water for {veg:fry}.|Rest for 5 minutes.] Pour the pan juices over. ${SERVE_WITH_SIDE}`,
     ],
   },
   {
@@ -126,11 +127,12 @@ export const PAN_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "
       onion: allowAccent(BULB_ONIONS),
       liquid: allowAccent("hard-cider apple-juice white-wine"),
       veg: allowMain("cabbage green-beans kale broccoli"),
+      side: allowMain([SIDE_RICE, GRAINS, SAVOURY_BREAD, "mashed-potatoes"]),
     },
     steps: [
-      "{fruit+onion+veg:cut}. {pork:whole} and season with salt.",
-      `Fry {pork} in ${OIL} over a medium-high heat for {pork:sear} a side, until cooked through, and lift out to rest. [Meanwhile, boil {veg} for {veg:boil}.]`,
-      "Fry {fruit+onion} in the same pan for {fruit+onion:fry}, until golden. Add [{liquid=50 ml}|a splash of water], bubble for 2 minutes and spoon over the meat.",
+      `${START_SIDE} {fruit+onion+veg:cut}. {pork:whole} and season with salt.`,
+      `Fry {pork} in ${OIL} over a medium-high heat for {pork:sear} a side, until cooked through, and lift out to rest. [Meanwhile, boil {veg} for {veg:boil}.] ${HEAT_SIDE}`,
+      `Fry {fruit+onion} in the same pan for {fruit+onion:fry}, until golden. Add [{liquid=50 ml}|a splash of water], bubble for 2 minutes and spoon over the meat. ${SERVE_WITH_SIDE}`,
     ],
   },
   {
@@ -211,7 +213,6 @@ export const PAN_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "
       "Slide onto a board[, zigzag with {sauce}] and cut into wedges.",
     ],
   },
-
   {
     id: "mince-cabbage-pan",
     kind: "stew",

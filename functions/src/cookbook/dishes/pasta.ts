@@ -187,7 +187,6 @@ export const PASTA_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind:
       `Fold in {pasta}, loosen with the saved water and taste for salt. ${FINISH_WITH_CITRUS} ${FINISH_WITH_HERB}`,
     ],
   },
-
   {
     id: "pasta-bake",
     cuisine: "Italian",

@@ -60,7 +60,7 @@ export const SIDE_DISHES = defineDishes({ meal: "side", type: "recipe", kind: "v
     title: "Pan-charred {veg:name}",
     slots: {
       veg: requireMain(
-        "@mushroom @tomato @brassica @cabbage zucchini bell-peppers green-beans asparagus snap-peas baby-corn okra corn-on-the-cob lotus-root vegetables",
+        "@mushroom @tomato @brassica @cabbage zucchini bell-peppers green-beans asparagus snap-peas baby-corn okra nopales corn-on-the-cob lotus-root vegetables",
         2,
       ),
       garlic: allowAccent(GARLIC),
@@ -229,7 +229,6 @@ export const SIDE_DISHES = defineDishes({ meal: "side", type: "recipe", kind: "v
       "Roast for 20 minutes, or until completely tender, checking halfway.",
     ],
   },
-
   {
     id: "wedges-and-dip",
     cuisine: "Spanish",

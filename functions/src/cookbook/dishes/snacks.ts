@@ -99,7 +99,6 @@ export const SNACK_DISHES = defineDishes({ meal: "snack", type: "recipe", kind: 
       "Cool on the tray until crisp enough to snap.",
     ],
   },
-
   {
     id: "sizzled-herbs",
     kind: "dip",
@@ -143,15 +142,15 @@ export const SNACK_DISHES = defineDishes({ meal: "snack", type: "recipe", kind: 
     title: "Mulled {drink:name}",
     slots: {
       drink: requireMain("apple-juice orange-juice cranberry-juice grape-juice juice"),
-      flavour: requireAccent("cinnamon ginger oranges lemons", 2),
+      flavour: requireAccent("ginger oranges lemons", 2),
+      spice: allowAccent("cinnamon"),
     },
     steps: [
-      "Pour {drink} into a pan. Add {flavour}, slicing anything that is whole.",
-      "Heat on low for 10 minutes, without letting it boil.",
+      "Pour {drink} into a pan. Add {flavour}, in slices, and {=50 ml} water.",
+      "[Stir in {spice}.] Heat on low for 10 minutes, without letting it boil.",
       "Strain into mugs and drink hot.",
     ],
   },
-
   {
     id: "charred-relish",
     kind: "dip",

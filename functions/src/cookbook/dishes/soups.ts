@@ -144,11 +144,12 @@ export const SOUP_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
       onion: allowAccent([ONIONS, "celery"]),
       bacon: allowMain("@bacon"),
       herb: allowAccent(MILD_HERBS),
+      side: allowMain(SAVOURY_BREAD),
     },
     steps: [
       `{potato+onion+bacon:dice}. Fry in ${OIL} in a deep pan over a medium heat for 5 minutes.`,
       "Add {=125 ml} water, cover and simmer for 10 minutes, until soft. Pour in {milk=250 ml} and crush some of {potato} to thicken.",
-      `[{star:cut}, add|Add {star}] and simmer very gently for {star:boil}, until cooked through. Season with salt. ${FINISH_WITH_HERB}`,
+      `[{star:cut}, add|Add {star}] and simmer very gently for {star:boil}, until cooked through. Season with salt. ${FINISH_WITH_HERB} ${SERVE_WITH_SIDE}`,
     ],
   },
   {

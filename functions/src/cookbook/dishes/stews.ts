@@ -13,9 +13,7 @@ import {
   MINCE,
   ONIONS,
   PALE_BEANS,
-  PASTA,
   PASTA_CHEESE,
-  POURING_CREAM,
   ROASTING_HERBS,
   SAUCE_HERBS,
   SAUSAGES,
@@ -111,11 +109,12 @@ export const STEW_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
       onion: allowAccent(ONIONS),
       liquid: allowAccent("beef-stock @stock red-wine beer"),
       herbs: allowAccent([ROASTING_HERBS, "bay-leaves"]),
+      side: allowMain(SAVOURY_BREAD),
     },
     steps: [
       `{onion+meat:chunk}. Salt {meat} and brown in ${OIL} in a heavy pot over a high heat for {meat:fry}. [Add {onion} for 3 minutes.]`,
       "Add [{liquid+herbs}, then ]water to barely cover. Simmer on the lowest heat, lid on, for {meat:boil}. {root+potato:chunk}.",
-      "[Add {root+potato} and simmer|Carry on simmering], lid off, for 25 minutes, until rich and fork-tender. Taste for salt.",
+      `[Add {root+potato} and simmer|Carry on simmering], lid off, for 25 minutes, until rich and fork-tender. Taste for salt. ${SERVE_WITH_SIDE}`,
     ],
   },
   {
@@ -216,24 +215,6 @@ export const STEW_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
       `Turn the meatballs in the sauce and taste it for salt. ${FINISH_WITH_CHEESE} ${SERVE_WITH_SIDE}`,
     ],
   },
-  {
-    id: "simmered-meatballs",
-    cuisine: "Italian",
-    minutes: 25,
-    title: "[{sauce:if}Saucy|Pan-browned] {meatballs:name}",
-    slots: {
-      meatballs: requireMain("meatballs"),
-      sauce: allowMain([TOMATO_BASE, POURING_CREAM, "gravy"]),
-      veg: allowMain("onions mushrooms bell-peppers"),
-      side: allowMain([PASTA, WHITE_RICE, "mashed-potatoes"]),
-    },
-    steps: [
-      `{veg:cut}. Brown {meatballs+veg} in ${OIL} over a medium-high heat for 8 minutes, shaking the pan.`,
-      `Add [{sauce} and ]{=50 ml} water, cover and simmer on low for 12 minutes. ${COOK_SIDE}`,
-      `Cut one open to check that no pink is left, and taste the sauce for salt. ${SERVE_WITH_SIDE}`,
-    ],
-  },
-
   {
     id: "wine-braise",
     cuisine: "French",

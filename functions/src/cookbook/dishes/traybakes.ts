@@ -134,11 +134,12 @@ export const TRAYBAKE_DISHES = defineDishes({ meal: "dinner", type: "recipe", ki
       root: allowMain([STEW_ROOTS, "onions red-onions"], 2),
       herbs: allowAccent(ROASTING_HERBS),
       citrus: allowAccent("lemons"),
+      side: allowMain([SAVOURY_BREAD, "bread-rolls"]),
     },
     steps: [
       `${HOT_OVEN} Rub {chicken} with oil and plenty of salt[, and tuck {citrus+herbs} inside]. Roast for 40 minutes.`,
       "[{potato+root:chunk}. Add to the tin and turn in the fat.|Baste with the juices.] Roast for 40 more minutes for a 1.5 kg bird, or until the thigh juices run clear.",
-      "Rest for 15 minutes, then carve and spoon the tin juices over.",
+      `Rest for 15 minutes, then carve and spoon the tin juices over. ${SERVE_WITH_SIDE}`,
     ],
   },
   {

@@ -148,7 +148,6 @@ export const WARM_SALAD_DISHES = defineDishes({ meal: "dinner", type: "recipe", 
       "Fold in {potato} while still warm.",
     ],
   },
-
   {
     id: "herby-grain-salad",
     meal: "lunch",

@@ -30,7 +30,6 @@ export const CUPBOARD_PROFILES: ProfileRow[] = [
   ["@grain", { amount: "70 g", ...createBoilingFields(14) }],
   ["barley farro", createBoilingFields(30)],
   ["couscous", { start: "just cover * with boiling water and leave for 5 minutes" }],
-  ["polenta", { amount: "50 g" }],
   ["@cooked-starch", { amount: "180 g", heat: "reheat * until steaming hot" }],
   ["cooked-potatoes", { cut: "roughly chop *", fry: 8 }],
   ["@cereal", { amount: "50 g" }],

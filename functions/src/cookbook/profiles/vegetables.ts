@@ -52,7 +52,10 @@ export const VEGETABLE_PROFILES: ProfileRow[] = [
   ["green-beans okra", { boil: 6, roast: 15 }],
   ["snap-peas baby-corn", { cut: "halve *", dice: "slice *", chunk: "" }],
   ["asparagus snap-peas baby-corn", { fry: 4, boil: 3, roast: 12 }],
-  ["peas edamame fava-beans bean-sprouts", { ...UNPREPARED, amount: "75 g", fry: 4, boil: 4 }],
+  [
+    "peas edamame fava-beans bean-sprouts samphire",
+    { ...UNPREPARED, amount: "75 g", fry: 4, boil: 4 },
+  ],
   ["frozen-peas frozen-corn frozen-edamame", { ...UNPREPARED, amount: "75 g", fry: 4, boil: 4 }],
   ["frozen-vegetables", { ...UNPREPARED, boil: 5 }],
   ["canned-corn", { amount: "75 g", cut: "drain *", dice: "drain *", chunk: "drain *" }],

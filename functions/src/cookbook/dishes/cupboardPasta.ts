@@ -1,0 +1,141 @@
+import { allowAccent, allowMain, defineDishes, requireAccent, requireMain } from "../defineDishes";
+import {
+  BULB_ONIONS,
+  BUTTER,
+  ONIONS,
+  PALE_BEANS,
+  PASTA,
+  PASTA_CHEESE,
+  PEAS,
+  ROASTING_HERBS,
+  SHORT_PASTA,
+  TINNED_FISH,
+  WHITE_POTATOES,
+  WOK_SAUCES,
+} from "./foodGroups";
+import {
+  BOIL_PASTA,
+  BUTTER_OR_OIL,
+  EXTRA_OIL,
+  FINISH_WITH_CHEESE,
+  FINISH_WITH_CITRUS,
+} from "./phrases";
+
+export const CUPBOARD_PASTA_DISHES = defineDishes(
+  { meal: "dinner", type: "recipe", kind: "pasta" },
+  [
+    {
+      id: "plain-pesto-pasta",
+      cuisine: "Italian",
+      minutes: 15,
+      title: "Ligurian {pasta:name} with {pesto+potato:name}",
+      slots: {
+        pasta: requireMain("@pasta"),
+        pesto: requireMain("pesto"),
+        potato: allowMain(WHITE_POTATOES),
+        nuts: allowAccent("pine-nuts walnuts almonds"),
+        cheese: allowAccent([PASTA_CHEESE, "mozzarella"]),
+      },
+      steps: [
+        "Bring a large pan of salted water to the boil. [Dice {potato=100 g} and boil for 5 minutes.]",
+        "Add {pasta} and boil for {pasta:boil}, or until everything is tender. Save a mug of the water, then drain.",
+        `Toss with {pesto+nuts}, adding saved water until creamy. ${FINISH_WITH_CHEESE}`,
+      ],
+    },
+    {
+      id: "onion-pasta",
+      cuisine: "Italian",
+      minutes: 35,
+      title: "{pasta:name} with slow, sweet {onion:name}",
+      slots: {
+        pasta: requireMain(PASTA),
+        onion: requireMain(ONIONS),
+        butter: allowAccent("butter"),
+        savoury: allowAccent("anchovies balsamic-vinegar thyme dried-herbs"),
+        cheese: allowAccent([PASTA_CHEESE, "blue-cheese goat-cheese"]),
+      },
+      steps: [
+        `Thinly slice {onion=1.5}. Cook in ${EXTRA_OIL}[ and {butter}] with a good pinch of salt over a medium-low heat for 25 minutes, until deep gold.`,
+        "Meanwhile, boil {pasta} in salted water for {pasta:boil}. Save a mug of the water, then drain.",
+        `[Stir {savoury} into {onion}.] Toss in {pasta} with enough saved water to make a glossy sauce. ${FINISH_WITH_CHEESE}`,
+      ],
+    },
+    {
+      id: "pasta-and-beans",
+      kind: "stew",
+      cuisine: "Italian",
+      minutes: 25,
+      title: "Roman {pasta:name} with {beans:name}",
+      slots: {
+        pasta: requireMain([SHORT_PASTA, "orzo spaghetti"]),
+        beans: requireMain([PALE_BEANS, "pinto-beans kidney-beans canned-lentils"]),
+        base: requireAccent(["garlic", BULB_ONIONS]),
+        tomato: allowAccent("tomato-paste"),
+        herbs: allowAccent(ROASTING_HERBS),
+        cheese: allowAccent(PASTA_CHEESE),
+      },
+      steps: [
+        "{base+beans:dice}. Soften {base} in {=1.5 tbsp} oil over a medium heat for {base:fry}. Stir in {beans+tomato+herbs} and crush about half.",
+        "Add {=350 ml} water, a good pinch of salt and {pasta=60 g}. Simmer for 13 minutes, stirring often, until thick and tender.",
+        `Ladle into bowls and drizzle with oil. ${FINISH_WITH_CHEESE}`,
+      ],
+    },
+    {
+      id: "cupboard-fish-pasta",
+      cuisine: "Italian",
+      minutes: 15,
+      title: "Store-cupboard {pasta:name} with {fish+veg:name}",
+      slots: {
+        pasta: requireMain(PASTA),
+        fish: requireMain([TINNED_FISH, "sardines smoked-salmon smoked-fish"]),
+        veg: allowMain([PEAS, "canned-corn"]),
+        garlic: allowAccent("garlic"),
+        olives: allowAccent("capers olives"),
+        citrus: allowAccent("lemons"),
+      },
+      steps: [
+        `{garlic+veg+fish:cut}. ${BOIL_PASTA}`,
+        "Meanwhile, warm {=1.5 tbsp} oil over a medium-low heat[ and cook {garlic+veg} for {garlic+veg:fry}]. Add {fish+olives} for 2 minutes.",
+        `Toss in {pasta} with a good splash of the saved water, until glossy. ${FINISH_WITH_CITRUS}`,
+      ],
+    },
+    {
+      id: "melted-cheese-pasta",
+      cuisine: "Swiss",
+      minutes: 20,
+      title: "Alpine {pasta:name} with melted {cheese:name}[ and {meat:name}]",
+      slots: {
+        pasta: requireMain([SHORT_PASTA, "tagliatelle spaghetti gnocchi"]),
+        cheese: requireMain("cheddar @melting-cheese -mozzarella"),
+        meat: allowMain("@bacon ham smoked-sausage"),
+        onion: allowAccent(BULB_ONIONS),
+        butter: allowAccent(BUTTER),
+        pepper: allowAccent("black-pepper"),
+      },
+      steps: [
+        `{onion+meat+cheese:cut}. ${BOIL_PASTA}`,
+        `Meanwhile, warm ${BUTTER_OR_OIL} in a wide pan over a medium heat[ and fry {onion+meat} for 8 minutes, until golden].`,
+        "Off the heat, toss in {pasta+cheese+pepper}, adding saved water until it melts into a sauce.",
+      ],
+    },
+    {
+      id: "dressed-noodles",
+      kind: "noodles",
+      cuisine: "Chinese",
+      minutes: 10,
+      title: "Ten-minute {noodles:name} in {sauce:name}[ with a fried {eggs}]",
+      slots: {
+        noodles: requireMain("@noodle"),
+        sauce: requireAccent([WOK_SAUCES, "peanut-sauce sweet-chili-sauce"]),
+        aromatic: allowAccent("garlic ginger green-onions", 2),
+        eggs: allowAccent("eggs"),
+        heat: allowAccent("sriracha chili-oil chili-flakes"),
+      },
+      steps: [
+        "{aromatic:cut}. {noodles:cook}.",
+        `Heat ${EXTRA_OIL} over a medium-high heat. [Fry {eggs=1} for 3 minutes, until set, and lift out.] [Sizzle {aromatic} for 1 minute.]`,
+        "Toss {noodles} in the pan with {sauce+heat} until hot and coated[, then top with {eggs}].",
+      ],
+    },
+  ],
+);
