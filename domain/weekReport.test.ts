@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { buildItem, buildKitchen } from "@/test/support/builders";
 import { buildItemEntry } from "@/test/support/historyBuilders";

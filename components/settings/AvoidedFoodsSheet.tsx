@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -10,6 +11,7 @@ import { TextField } from "@/components/ui/TextField";
 import { suggestFoods } from "@/domain/foods";
 import { addAvoidedFoods, getAvoidedFoodsError } from "@/domain/restrictions";
 import { usePreferences } from "@/hooks/settings/usePreferences";
+import { spacing } from "@/styles/metrics";
 
 import { LabelWarning } from "./LabelWarning";
 
@@ -49,63 +51,69 @@ export function AvoidedFoodsSheet({ onClose }: { onClose(): void }) {
   }
 
   return (
+    // The full height keeps the field still while the suggestions change.
     <Sheet
       title="Foods to avoid"
+      isScrollable={false}
       onClose={saveAndClose}
       footer={<Button label="Done" onPress={saveAndClose} />}
     >
-      <TextField
-        label="Food to avoid"
-        placeholder="Mushrooms, coriander…"
-        value={text}
-        error={error}
-        autoComplete="off"
-        returnKeyType="done"
-        submitBehavior="submit"
-        onChangeText={changeText}
-        onSubmitEditing={() => addFoods(text)}
-      >
-        <IconButton
-          icon="add"
-          label="Add"
-          fill="primaryMuted"
-          disabled={text.trim() === ""}
-          onPress={() => addFoods(text)}
-        />
-      </TextField>
-      {text !== "" && (
-        <Row isWrapping>
-          {suggestFoods(text, SUGGESTION_COUNT).map(({ name }) => (
-            <Chip
-              key={name}
-              aria-label={`Add ${name}`}
-              label={name}
-              icon="add"
-              onPress={() => addFoods(name)}
-            />
-          ))}
-        </Row>
-      )}
-      {preferences.avoidedFoods.length > 0 && (
-        <>
-          <AppText variant="captionBold" color="textSecondary">
-            Left out of rescues and plans
-          </AppText>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <TextField
+          label="Food to avoid"
+          placeholder="Mushrooms, coriander…"
+          value={text}
+          error={error}
+          autoComplete="off"
+          returnKeyType="done"
+          submitBehavior="submit"
+          onChangeText={changeText}
+          onSubmitEditing={() => addFoods(text)}
+        >
+          <IconButton
+            icon="add"
+            label="Add"
+            fill="primaryMuted"
+            disabled={text.trim() === ""}
+            onPress={() => addFoods(text)}
+          />
+        </TextField>
+        {text !== "" && (
           <Row isWrapping>
-            {preferences.avoidedFoods.map((name) => (
+            {suggestFoods(text, SUGGESTION_COUNT).map(({ name }) => (
               <Chip
                 key={name}
-                aria-label={`Remove ${name}`}
+                aria-label={`Add ${name}`}
                 label={name}
-                icon="close"
-                isSelected
-                onPress={() => removeFood(name)}
+                icon="add"
+                onPress={() => addFoods(name)}
               />
             ))}
           </Row>
-        </>
-      )}
-      <LabelWarning />
+        )}
+        {preferences.avoidedFoods.length > 0 && (
+          <>
+            <AppText variant="captionBold" color="textSecondary">
+              Left out of rescues and plans
+            </AppText>
+            <Row isWrapping>
+              {preferences.avoidedFoods.map((name) => (
+                <Chip
+                  key={name}
+                  aria-label={`Remove ${name}`}
+                  label={name}
+                  icon="close"
+                  isSelected
+                  onPress={() => removeFood(name)}
+                />
+              ))}
+            </Row>
+          </>
+        )}
+        <LabelWarning />
+      </ScrollView>{" "}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: spacing.md, padding: spacing.lg } });

@@ -54,7 +54,7 @@ export function DeleteDataDialog({ onErased, onCancel }: DeleteDataDialogProps) 
       <Notice
         tone="warning"
         title="This doesn't cancel a subscription"
-        message={`Cancel it in ${STORE_NAME}, or get it back with Restore purchases.`}
+        message={`Cancel in ${STORE_NAME}, or keep it and tap Restore purchases afterwards.`}
       >
         {isPro && (
           <Button

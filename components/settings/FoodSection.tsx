@@ -48,9 +48,7 @@ export function FoodSection() {
 
 function summarizeNames(names: readonly string[]): string {
   if (names.length === 0) return "None";
-  if (names.length <= MAX_SUMMARY_NAMES) return formatList(names);
-  return formatList([
-    ...names.slice(0, MAX_SUMMARY_NAMES),
-    `${names.length - MAX_SUMMARY_NAMES} more`,
-  ]);
+  if (names.length <= MAX_SUMMARY_NAMES) return names.join(", ");
+  const shownNames = names.slice(0, MAX_SUMMARY_NAMES - 1);
+  return formatList([...shownNames, `${names.length - shownNames.length} more`]);
 }

@@ -21,22 +21,25 @@ export function PrivacySection({ deleteRemoteData }: { deleteRemoteData: RemoteD
   const updateKitchen = useKitchenUpdate();
   const showToast = useToast();
 
-  function setConsent(isOn: boolean) {
+  async function setConsent(isOn: boolean) {
     if (isOn) router.navigate({ pathname: "/consent", params: { intent: "settings" } });
-    else void updateKitchen((kitchen) => recordConsent(kitchen, false, aiProviderName));
+    else await updateKitchen((kitchen) => recordConsent(kitchen, false, aiProviderName));
   }
 
-  function enableThumbnails() {
-    void updateKitchen((kitchen) => patchDevice(kitchen, { storeThumbnails: true }));
-  }
-
-  async function disableThumbnails() {
-    const change = await updateKitchen((kitchen) =>
-      patchDevice(kitchen, { storeThumbnails: false, isThumbnailPurgePending: true }),
-    );
-    if (change && (await deleteRemoteData()) === "thumbnails") {
+  async function deleteThumbnails() {
+    if ((await deleteRemoteData()) === "thumbnails") {
       showToast({ tone: "error", message: PURGE_FAILED_MESSAGE });
     }
+  }
+
+  async function setStoreThumbnails(isOn: boolean) {
+    const change = await updateKitchen((kitchen) =>
+      patchDevice(kitchen, {
+        storeThumbnails: isOn,
+        isThumbnailPurgePending: !isOn || kitchen.device.isThumbnailPurgePending,
+      }),
+    );
+    if (change && !isOn) void deleteThumbnails();
   }
 
   return (
@@ -53,7 +56,7 @@ export function PrivacySection({ deleteRemoteData }: { deleteRemoteData: RemoteD
         label="Store thumbnails"
         description="Keeps a small copy of each scan. Turning this off deletes them."
         isOn={storeThumbnails}
-        onChange={(isOn) => (isOn ? enableThumbnails() : disableThumbnails())}
+        onChange={setStoreThumbnails}
       />
       <DeleteDataRow deleteRemoteData={deleteRemoteData} />
     </SettingsSection>

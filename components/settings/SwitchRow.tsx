@@ -1,3 +1,4 @@
+import { startTransition, useOptimistic } from "react";
 import { StyleSheet, Switch, View } from "react-native";
 
 import type { IconName } from "@/components/ui/Icon";
@@ -11,11 +12,22 @@ interface SwitchRowProps {
   label: string;
   description: string;
   isOn: boolean;
-  onChange(isOn: boolean): void;
+  /** Resolves once `isOn` has been saved or refused. */
+  onChange(isOn: boolean): Promise<void>;
 }
 
 export function SwitchRow({ icon, label, description, isOn, onChange }: SwitchRowProps) {
   const colors = useColors();
+  // Otherwise the native switch would snap back until the write has finished.
+  const [shownValue, setShownValue] = useOptimistic(isOn);
+
+  function changeValue(value: boolean) {
+    startTransition(async () => {
+      setShownValue(value);
+      await onChange(value);
+    });
+  }
+
   return (
     <Row>
       {/* The label enlarges the touch target; assistive technology uses the switch itself. */}
@@ -25,17 +37,17 @@ export function SwitchRow({ icon, label, description, isOn, onChange }: SwitchRo
           label={label}
           description={description}
           tabIndex={-1}
-          onPress={() => onChange(!isOn)}
+          onPress={() => changeValue(!shownValue)}
         />
       </View>
       <Switch
         accessibilityLabel={label}
         accessibilityHint={description}
-        value={isOn}
+        value={shownValue}
         trackColor={{ false: colors.outline, true: colors.success }}
         thumbColor={colors.onBrand}
         ios_backgroundColor={colors.outline}
-        onValueChange={onChange}
+        onValueChange={changeValue}
         style={styles.switch}
       />
     </Row>

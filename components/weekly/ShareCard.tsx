@@ -19,8 +19,9 @@ import { formatWeekRange, getAmountVariant } from "./weekText";
 
 /** 4:5, and no wider than the narrowest phone. The image has the screen's pixel density. */
 const CARD_SIZE = { width: 320, height: 400 };
-const PIP_SIZE = 164;
-const SUNBURST_SIZE = 380;
+const AMOUNT_WIDTH = CARD_SIZE.width - 2 * spacing.lg;
+const PIP_SIZE = 172;
+const SUNBURST_SIZE = 300;
 
 const PLATE_POSITIONS = [
   { left: 26, top: 26 },
@@ -47,7 +48,9 @@ export function ShareCard({ report, today }: { report: WeekReport; today: LocalD
     <ColorsContext value={lightColors}>
       <LinearGradient colors={dishGradients.freeze} locations={[0, 0.7]} style={styles.card}>
         <View style={styles.scene}>
-          <Sunburst size={SUNBURST_SIZE} />
+          <View style={styles.sunburst}>
+            <Sunburst size={SUNBURST_SIZE} />
+          </View>
           {listRescuedEmoji(report).map((symbol, index) => (
             <View key={symbol} style={[styles.plate, PLATE_POSITIONS[index]]}>
               <Emoji symbol={symbol} size={sizes.icon} />
@@ -58,7 +61,7 @@ export function ShareCard({ report, today }: { report: WeekReport; today: LocalD
           </View>
         </View>
         <View>
-          <CardText variant={getAmountVariant(amountText)}>{amountText}</CardText>
+          <CardText variant={getAmountVariant(amountText, AMOUNT_WIDTH)}>{amountText}</CardText>
           <CardText variant="bodyBold">saved from the bin this week</CardText>
         </View>
         <View style={styles.figures}>
@@ -100,6 +103,7 @@ const styles = StyleSheet.create({
     backgroundColor: dishGradients.freeze[1],
   },
   scene: { flex: 1, alignItems: "center", justifyContent: "center", marginTop: spacing.md },
+  sunburst: { position: "absolute", width: SUNBURST_SIZE, height: SUNBURST_SIZE },
   plate: {
     position: "absolute",
     width: sizes.touchTarget,

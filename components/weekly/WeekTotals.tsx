@@ -16,13 +16,17 @@ import { sizes, spacing } from "@/styles/metrics";
 import { OUTCOME_STYLES } from "./outcomeStyles";
 import { getAmountVariant } from "./weekText";
 
+/** Pip, the screen's margins and the card's padding. */
+const WIDTH_BESIDE_AMOUNT = sizes.avatar + 4 * spacing.lg;
+
 export function WeekTotals({ stats, today }: { stats: WeekStats; today: LocalDate }) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const formatAmount = useMoneyFormat();
   const streak = useKitchen((kitchen) => getRunningStreak(kitchen.mascot, today));
   const amountText = formatAmount(stats.moneySaved);
-  const amountVariant = getAmountVariant(amountText, fontScale);
+  const amountWidth = Math.min(width, sizes.maxContentWidth) - WIDTH_BESIDE_AMOUNT;
+  const amountVariant = getAmountVariant(amountText, amountWidth / fontScale);
   const hasRoomForPip = amountVariant !== "figure";
 
   return (

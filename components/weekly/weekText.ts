@@ -1,9 +1,9 @@
 import { formatLocalDate, type LocalDate } from "@/domain/dates";
 import { getWeekRange } from "@/domain/weekStats";
-import type { TextVariant } from "@/styles/typography";
+import { textVariants, type TextVariant } from "@/styles/typography";
 
-const MAX_DISPLAY_LENGTH = 7;
-const MAX_HERO_LENGTH = 10;
+const LARGE_VARIANTS = ["display", "hero"] as const;
+const DIGIT_WIDTH_EM = 0.6;
 
 export function formatWeekRange(weekStart: LocalDate): string {
   const { firstDate, lastDate } = getWeekRange(weekStart);
@@ -11,9 +11,10 @@ export function formatWeekRange(weekStart: LocalDate): string {
   return `${formatLocalDate(firstDate, options)} – ${formatLocalDate(lastDate, { ...options, year: "numeric" })}`;
 }
 
-/** Returns the largest type in which `amountText` stays on one line of a narrow phone. */
-export function getAmountVariant(amountText: string, fontScale = 1): TextVariant {
-  const scaledLength = amountText.length * fontScale;
-  if (scaledLength <= MAX_DISPLAY_LENGTH) return "display";
-  return scaledLength <= MAX_HERO_LENGTH ? "hero" : "figure";
+/** Returns the largest type in which `amountText` fits `availableWidth`, or else the smallest. */
+export function getAmountVariant(amountText: string, availableWidth: number): TextVariant {
+  const maxFontSize = availableWidth / (amountText.length * DIGIT_WIDTH_EM);
+  return (
+    LARGE_VARIANTS.find((variant) => textVariants[variant].fontSize <= maxFontSize) ?? "figure"
+  );
 }
