@@ -10,6 +10,8 @@ export function getPlanDate(night) {
   return addDaysToDate(TODAY, night);
 }
 
+export const ALL_BUT_TONIGHT = [1, 2, 3, 4, 5, 6].map(getPlanDate);
+
 export function buildEntry(name, daysLeft, overrides = {}) {
   return toPantryEntry(buildItem(name, { expiresOn: getPlanDate(daysLeft), ...overrides }));
 }

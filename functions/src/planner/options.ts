@@ -31,6 +31,7 @@ function createDishOption(dish: Dish, stock: readonly StockItem[]): MealOption {
 
 function createFreezerOption(item: StockItem, save: RenderedDish): MealOption {
   const { food } = item.ingredient;
+  // An accent, unlike a main component, may be of any size.
   const slot: Slot = { key: "food", min: 1, max: 1, part: "accent", foodIds: new Set([food.id]) };
   return {
     id: `freeze-${food.id}`,

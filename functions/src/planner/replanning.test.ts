@@ -1,5 +1,6 @@
 import { listEntryIds, listFilledDays } from "@/test/support/planChecker";
 import {
+  ALL_BUT_TONIGHT,
   buildEntry,
   createCheckedPlan,
   getPlanDate,
@@ -73,7 +74,9 @@ describe("avoidTitles", () => {
       buildEntry("Canned tomatoes", 300),
     ];
     const listDishIds = async (avoidTitles) =>
-      (await createCheckedPlan({ pantry, avoidTitles })).days.map((day) => day.dishId);
+      (await createCheckedPlan({ pantry, avoidTitles, skipDates: ALL_BUT_TONIGHT })).days.map(
+        (day) => day.dishId,
+      );
     expect(await listDishIds([])).toContain("ragu");
     expect(await listDishIds(["Spaghetti with beef ragù"])).not.toContain("ragu");
   });

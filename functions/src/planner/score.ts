@@ -24,7 +24,7 @@ const PARTIAL_RESCUE_PENALTY = 0.3;
 
 const LONG_LIFE_MIN_DAYS = 30;
 
-export interface PlanScore {
+interface PlanScore {
   /** Greater for more filled nights and, for an equal count, for earlier ones. */
   coverage: number;
   /** Compared only between plans of equal `coverage`. */
@@ -46,7 +46,7 @@ function getLeadFood(meal: Meal): Food | undefined {
   return meal.fills[0]?.item.ingredient.food;
 }
 
-function scoreSimilarity(first: Meal, second: Meal): number {
+function getSimilarityPenalty(first: Meal, second: Meal): number {
   let penalty = first.option.dish?.kind === second.option.dish?.kind ? SAME_KIND_PENALTY : 0;
   if (first.proteinGroup && first.proteinGroup === second.proteinGroup) {
     penalty += SAME_PROTEIN_PENALTY;
@@ -57,12 +57,12 @@ function scoreSimilarity(first: Meal, second: Meal): number {
 }
 
 /** Returns the penalty for what `meal` on `night` has in common with the other nights. */
-function scoreRepetition(schedule: Schedule, meal: Meal, night: number): number {
+function getRepetitionPenalty(schedule: Schedule, meal: Meal, night: number): number {
   let penalty = 0;
   schedule.meals.forEach((otherMeal, otherNight) => {
     if (!otherMeal || otherNight === night) return;
     const factor = Math.abs(otherNight - night) === 1 ? ADJACENT_NIGHT_FACTOR : 1;
-    penalty += factor * scoreSimilarity(meal, otherMeal);
+    penalty += factor * getSimilarityPenalty(meal, otherMeal);
   });
   return penalty;
 }
@@ -84,7 +84,7 @@ function scoreFreezing(item: StockItem): number {
 
 /** Estimates the quality that `meal` would add on the empty `night`. */
 export function estimateMealScore(schedule: Schedule, meal: Meal, night: number): number {
-  let score = scoreAppeal(meal, night) - scoreRepetition(schedule, meal, night);
+  let score = scoreAppeal(meal, night) - getRepetitionPenalty(schedule, meal, night);
   for (const { item } of meal.fills) {
     if (meal.option.type === "freeze") score += scoreFreezing(item);
     else if (!schedule.isUsedUp(item)) score += item.scorePerUse;
@@ -111,7 +111,7 @@ export function scoreSchedule(schedule: Schedule, kind: PlanKind): PlanScore {
     // The fractions sum to less than 1, so they never outweigh a filled night.
     score.coverage += 1 + 1 / 2 ** (night + 1);
     // Each pair of nights is visited twice.
-    score.quality += scoreAppeal(meal, night) - scoreRepetition(schedule, meal, night) / 2;
+    score.quality += scoreAppeal(meal, night) - getRepetitionPenalty(schedule, meal, night) / 2;
     for (const { item } of meal.fills) {
       score.quality +=
         meal.option.type === "freeze" ? scoreFreezing(item) : scoreUse(schedule, item);

@@ -61,7 +61,7 @@ function isPlantOnly({ purchases }: Proposal): boolean {
   return purchases.every((food) => food.diet === "vegan");
 }
 
-function scoreRepetition(proposal: Proposal, earlierProposals: readonly Proposal[]): number {
+function getRepetitionPenalty(proposal: Proposal, earlierProposals: readonly Proposal[]): number {
   let penalty = 0;
   for (const { dish, purchases } of earlierProposals) {
     if (dish === proposal.dish) penalty += REPEATED_DISH_PENALTY;
@@ -85,7 +85,7 @@ function selectProposals(
       .filter((proposal) => !needsPlantOnly || isPlantOnly(proposal))
       .map((proposal) => ({
         proposal,
-        score: proposal.score - scoreRepetition(proposal, shown),
+        score: proposal.score - getRepetitionPenalty(proposal, shown),
       }))
       .sort((first, second) => second.score - first.score);
     if (best) selected.push(best.proposal);

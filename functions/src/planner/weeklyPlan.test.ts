@@ -2,6 +2,7 @@ import { toLocalDate } from "@/domain/dates";
 import { findFood } from "@/domain/foods";
 import { listEntryIds, listFilledDays } from "@/test/support/planChecker";
 import {
+  ALL_BUT_TONIGHT,
   buildEntry,
   createCheckedPlan,
   getPlanDate,
@@ -12,7 +13,6 @@ import {
 import { withTimeZone } from "@/test/support/timeZone";
 import { DISHES } from "../cookbook";
 
-const ALL_BUT_TONIGHT = [1, 2, 3, 4, 5, 6].map(getPlanDate);
 const PASTA_FOR_TWO = buildEntry("Pasta", 300, { portions: 2 });
 const GARLIC = buildEntry("Garlic", 40);
 const TINNED_TOMATOES = buildEntry("Canned tomatoes", 300);
@@ -50,11 +50,7 @@ describe("portions", () => {
   });
 
   test("an item that serves several nights is kept until the last of them", async () => {
-    const pantry = [
-      buildEntry("Pasta", 300, { portions: 4 }),
-      buildEntry("Broccoli", 1, { portions: 2 }),
-      GARLIC,
-    ];
+    const pantry = [buildEntry("Pasta", 300, { portions: 4 }), TINNED_TOMATOES, GARLIC];
     const days = listDaysWithEntry(await createCheckedPlan({ pantry }), "pasta");
     expect(days.map((day) => day.itemIds.includes("pasta"))).toEqual([false, true]);
   });
