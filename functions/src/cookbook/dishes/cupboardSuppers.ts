@@ -1,8 +1,41 @@
 import { allowAccent, allowMain, defineDishes, requireAccent, requireMain } from "../defineDishes";
-import { BULB_ONIONS, BUTTER, CARROTS, CORN, CURED_PORK, CURRY_SIDES, CURRY_SPICES, DARK_BEANS, FLOUR, GARLIC, HAM, HOT_SAUCES, MAYONNAISE, MELTING_CHEESE, ONIONS, PASTA_CHEESE, PEAS, SAVOURY_MILK, SIDE_RICE, SMOKY_SPICES, STOCK_CUBES, TINNED_FISH, TOMATO_BASE, WHITE_POTATOES, WHITE_RICE } from "./foodGroups";
-import { BUTTER_OR_OIL, COOK_SIDE, EXTRA_OIL, FINISH_WITH_HERB, HOT_OVEN, OIL, SERVE_WITH_SALAD, SERVE_WITH_SIDE } from "./phrases";
-
-export const CUPBOARD_SUPPER_DISHES = defineDishes(rt { allowAccent, allowMain, defineDishes, requireAccent, requireMain } from "../defineDishes";
+import {
+  BULB_ONIONS,
+  BUTTER,
+  CARROTS,
+  CORN,
+  CURED_PORK,
+  CURRY_SIDES,
+  CURRY_SPICES,
+  DARK_BEANS,
+  FLOUR,
+  GARLIC,
+  HAM,
+  HOT_SAUCES,
+  MAYONNAISE,
+  MELTING_CHEESE,
+  ONIONS,
+  PASTA_CHEESE,
+  PEAS,
+  SAVOURY_MILK,
+  SIDE_RICE,
+  SMOKY_SPICES,
+  STOCK_CUBES,
+  TINNED_FISH,
+  TOMATO_BASE,
+  WHITE_POTATOES,
+  WHITE_RICE,
+} from "./foodGroups";
+import {
+  BUTTER_OR_OIL,
+  COOK_SIDE,
+  EXTRA_OIL,
+  FINISH_WITH_HERB,
+  HOT_OVEN,
+  OIL,
+  SERVE_WITH_SALAD,
+  SERVE_WITH_SIDE,
+} from "./phrases";
 
 export const CUPBOARD_SUPPER_DISHES = defineDishes(
   { meal: "dinner", type: "recipe", kind: "rice" },
@@ -210,25 +243,6 @@ export const CUPBOARD_SUPPER_DISHES = defineDishes(
         "Whisk {flour=60 g} with {eggs=1}, {milk=150 ml} and a pinch of salt until smooth. {filling+cheese:cut}.",
         "Swirl a ladleful round an oiled pan over a medium heat. Cook for 1 minute, then flip.",
         "Scatter with some of {cheese+filling}, fold over and cook for 2 minutes, until melted. Repeat with the rest.",
-      ],
-    },
-    {
-      id: "pan-pizza",
-      kind: "bake",
-      cuisine: "Italian",
-      minutes: 30,
-      title: "Thin frying-pan pizzas with {topping+cheese:name}",
-      slots: {
-        flour: requireMain("flour"),
-        tomato: requireMain(TOMATO_BASE),
-        cheese: requireMain(["mozzarella", MELTING_CHEESE]),
-        topping: allowMain("ham salami pepperoni olives red-onions canned-corn", 2),
-        raising: allowAccent("baking-powder"),
-      },
-      steps: [
-        `Knead {flour=100 g}[ and {raising}] with {=55 ml} water, ${OIL} and a pinch of salt. While it rests, simmer {tomato} for 10 minutes, until thick.`,
-        "{cheese+topping:cut}. Press out one thin, pan-sized round for each person. Cook in an oiled pan over a medium heat for 3 minutes a side.",
-        "Top with the sauce, then {cheese+topping}, and put under a hot grill for 4 minutes, until bubbling.",
       ],
     },
   ],

@@ -180,4 +180,22 @@ export const PASTRY_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind
       "Bake for 28 minutes, until golden and bubbling.",
     ],
   },
+  {
+    id: "pan-pizza",
+    cuisine: "Italian",
+    minutes: 30,
+    title: "Thin frying-pan pizzas with {topping+cheese:name}",
+    slots: {
+      flour: requireMain("flour"),
+      tomato: requireMain(TOMATO_BASE),
+      cheese: requireMain(["mozzarella", MELTING_CHEESE]),
+      topping: allowMain("ham salami pepperoni olives red-onions canned-corn", 2),
+      raising: allowAccent("baking-powder"),
+    },
+    steps: [
+      `Knead {flour=100 g}[ and {raising}] with {=55 ml} water, ${OIL} and a pinch of salt. While it rests, simmer {tomato} for 10 minutes, until thick.`,
+      "{cheese+topping:cut}. Press out one thin, pan-sized round for each person. Cook in an oiled pan over a medium heat for 3 minutes a side.",
+      "Top with the sauce, then {cheese+topping}, and put under a hot grill for 4 minutes, until bubbling.",
+    ],
+  },
 ]);
