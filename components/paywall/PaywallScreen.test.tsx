@@ -5,8 +5,7 @@ import { CALL_TIMEOUT_MS } from "@/domain/limits";
 import { BackendError } from "@/services/backend";
 import { buildKitchen } from "@/test/support/builders";
 import { createFakeSubscription, PRO_ENTITLEMENT } from "@/test/support/fakeSubscription";
-import { advanceTime, renderApp } from "@/test/support/renderApp";
-import { pressButton } from "@/test/support/renderScan";
+import { advanceTime, pressControl, renderApp } from "@/test/support/renderApp";
 
 let backend, billing, grantEntitlement;
 
@@ -46,7 +45,7 @@ test("buys the selected plan, and promises no trial where it has none", async ()
   await renderPaywall();
   fireEvent.press(screen.getByRole("radio", { name: "Monthly, $3.99 a month" }));
 
-  await pressButton("Subscribe");
+  await pressControl("Subscribe");
 
   expect(billing.purchase).toHaveBeenCalledWith("monthly");
 });
@@ -65,7 +64,7 @@ test.each([
 test("a purchase made for a scan continues to Scan", async () => {
   await renderPaywall({ intent: "scan" });
 
-  await pressButton("Start free trial");
+  await pressControl("Start free trial");
 
   expect(screen).toHavePathname("/scan");
 });
@@ -74,7 +73,7 @@ test("a double tap buys once", async () => {
   await renderPaywall();
   fireEvent.press(screen.getByRole("button", { name: "Start free trial" }));
 
-  await pressButton("Start free trial");
+  await pressControl("Start free trial");
 
   expect(billing.purchase).toHaveBeenCalledTimes(1);
 });
@@ -83,7 +82,7 @@ test("a refused purchase leaves the user free", async () => {
   billing.purchase.mockRejectedValue(new Error("Declined"));
   const { readIsPro } = await renderPaywall();
 
-  await pressButton("Start free trial");
+  await pressControl("Start free trial");
 
   expect(screen.getByText("The purchase didn't go through")).toBeVisible();
   expect(await readIsPro()).toBe(false);
@@ -93,7 +92,7 @@ test("the store's answer alone does not unlock Pro", async () => {
   billing.purchase.mockResolvedValue(PRO_ENTITLEMENT);
   const { readIsPro } = await renderPaywall();
 
-  await pressButton("Start free trial");
+  await pressControl("Start free trial");
 
   expect(screen.getByText("Couldn't confirm your purchase yet")).toBeVisible();
   expect(await readIsPro()).toBe(false);
@@ -102,9 +101,9 @@ test("the store's answer alone does not unlock Pro", async () => {
 test("a failed confirmation is retried without a second purchase", async () => {
   const { readIsPro } = await renderPaywall();
   backend.syncEntitlement.mockRejectedValueOnce(new BackendError("network"));
-  await pressButton("Start free trial");
+  await pressControl("Start free trial");
 
-  await pressButton("Confirm purchase");
+  await pressControl("Confirm purchase");
 
   expect(await readIsPro()).toBe(true);
   expect(billing.purchase).toHaveBeenCalledTimes(1);
@@ -125,7 +124,7 @@ describe("with a subscription that the server does not know", () => {
     billing.restore.mockImplementation(grantEntitlement);
     const { readIsPro } = await renderPaywall();
 
-    await pressButton(name);
+    await pressControl(name);
 
     expect(await readIsPro()).toBe(true);
   });
@@ -133,7 +132,7 @@ describe("with a subscription that the server does not know", () => {
   test("offers the plans once the store reports that it has ended", async () => {
     await renderPaywall();
 
-    await pressButton("Confirm purchase");
+    await pressControl("Confirm purchase");
 
     expect(screen.getByRole("button", { name: "Start free trial" })).toBeVisible();
   });
@@ -142,7 +141,7 @@ describe("with a subscription that the server does not know", () => {
 test("says when there is nothing to restore", async () => {
   await renderPaywall();
 
-  await pressButton("Restore purchases");
+  await pressControl("Restore purchases");
 
   expect(screen.getByText("Nothing to restore")).toBeVisible();
 });
@@ -151,7 +150,7 @@ test("says when a restore fails", async () => {
   billing.restore.mockRejectedValue(new Error("Unreachable"));
   await renderPaywall();
 
-  await pressButton("Restore purchases");
+  await pressControl("Restore purchases");
 
   expect(screen.getByText("Couldn't reach the store")).toBeVisible();
 });
@@ -165,7 +164,7 @@ test.each([
   await renderPaywall();
   await advanceTime(CALL_TIMEOUT_MS);
 
-  await pressButton("Try again");
+  await pressControl("Try again");
 
   expect(screen.getAllByRole("radio")).toHaveLength(2);
 });
@@ -186,7 +185,7 @@ test("tells a subscriber that they have Pro", async () => {
 test("Close leads to Home after a deep link", async () => {
   await renderPaywall();
 
-  await pressButton("Close");
+  await pressControl("Close");
 
   expect(screen).toHavePathname("/");
 });

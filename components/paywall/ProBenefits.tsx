@@ -11,7 +11,7 @@ import { spacing } from "@/styles/metrics";
 
 import { getHeadline, listBenefits } from "./benefits";
 
-const PIP_SIZE = 136;
+const PIP_SIZE = 120;
 const COMPACT_PIP_SIZE = 88;
 
 export function ProBenefits({ intent }: { intent: string | undefined }) {

@@ -72,7 +72,7 @@ export function SubscriptionOffer({ billing, intent }: SubscriptionOfferProps) {
         onPress={() => checkout.purchasePlan(selectedPlan.id)}
       />
       <AppText variant="caption" color="textSecondary" isCentered>
-        {formatOffer(selectedPlan)}. Cancel any time.
+        {formatOffer(selectedPlan)}. Cancel&nbsp;any&nbsp;time.
       </AppText>
     </>
   );

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { CardAction } from "@/components/ui/CardAction";
@@ -7,6 +7,7 @@ import { useKitchen } from "@/context/KitchenContext";
 import { findCookableNight } from "@/domain/plans/cooking";
 import { getNightTitle } from "@/domain/plans/descriptions";
 import type { Night } from "@/domain/plans/review";
+import { spacing } from "@/styles/metrics";
 
 import { DishSheet } from "./DishSheet";
 import { layout } from "./layout";
@@ -52,7 +53,7 @@ export function NightSheet({
   const mainAction = getMainAction();
   const footer = (mainAction !== null || actions.length > 0) && (
     <>
-      <Row>
+      <Row style={styles.actions}>
         {actions.map((action) => (
           <View key={action.label} style={layout.fill}>
             <CardAction
@@ -79,3 +80,6 @@ export function NightSheet({
     <DishSheet night={night} plan={plan} footer={footer} onClose={onClose} />
   );
 }
+
+// Offsets the end margin of `CardAction`.
+const styles = StyleSheet.create({ actions: { gap: spacing.xs, marginRight: -spacing.xs } });

@@ -56,11 +56,7 @@ export function PlanIntro({ kind, hasItems, isPlanning, onChange }: PlanIntroPro
 
   if (isPlanning) {
     return (
-      <PipEmptyState
-        mood="curious"
-        title="Pip is on it"
-        message="Working out what has to be eaten first."
-      >
+      <PipEmptyState mood="curious" title="Pip is on it" message="Working out what to eat first.">
         <Spinner label="Planning…" />
       </PipEmptyState>
     );

@@ -29,9 +29,11 @@ export function PlanSummary({ outlook }: { outlook: Outlook }) {
   return (
     <Card accessible style={styles.card}>
       <Row isWrapping>
-        <AppText variant="bodyBold" style={styles.sentence}>
-          Uses {usedCount} of{" "}
-          {formatCount(atRiskCount, "item before it spoils", "items before they spoil")}
+        <AppText variant="subtitle" color="heading" style={styles.sentence}>
+          {`Uses ${usedCount} of ${formatCount(atRiskCount, "item")}\n`}
+          <AppText color="textSecondary">
+            {atRiskCount === 1 ? "before it spoils" : "before they spoil"}
+          </AppText>
         </AppText>
         <View style={styles.amount}>
           <AppText variant="label" color="textSecondary">

@@ -10,8 +10,7 @@ import {
   buildUnplannedKitchen,
   listSampleDinners,
 } from "@/test/support/planBuilders";
-import { renderApp } from "@/test/support/renderApp";
-import { pressButton } from "@/test/support/renderScan";
+import { pressControl, renderApp } from "@/test/support/renderApp";
 
 const TONIGHT = { name: /^Tonight: Beef bowls/ };
 
@@ -43,8 +42,8 @@ describe("for a free user", () => {
     const { backend, billing } = createFakeSubscription();
     await renderPlans(buildFreeKitchen(), { backend, billing });
 
-    await pressButton("Unlock with Pro");
-    await pressButton("Start free trial");
+    await pressControl("Unlock with Pro");
+    await pressControl("Start free trial");
 
     expect(screen).toHavePathname("/plans");
     expect(screen.getByRole("button", TONIGHT)).toBeVisible();
@@ -66,8 +65,8 @@ test("an empty pantry offers a scan in place of a plan", async () => {
 test("makes the first plan for the chosen household", async () => {
   await renderPlans();
 
-  await pressButton("More people");
-  await pressButton("Plan my week");
+  await pressControl("More people");
+  await pressControl("Plan my week");
 
   expect(generatePlan.mock.lastCall[0]).toMatchObject({ kind: "weekly", servings: 3 });
   expect(screen.getByRole("button", TONIGHT)).toBeVisible();
@@ -76,10 +75,10 @@ test("makes the first plan for the chosen household", async () => {
 test("sends nothing while offline, and offers a retry", async () => {
   const isOffline = jest.fn().mockResolvedValueOnce(true).mockResolvedValue(false);
   await renderPlans(undefined, { connectivity: { isOffline } });
-  await pressButton("Plan my week");
+  await pressControl("Plan my week");
   expect(screen.getByText(/You're offline/)).toBeVisible();
 
-  await pressButton("Try again");
+  await pressControl("Try again");
 
   expect(generatePlan).toHaveBeenCalledTimes(1);
 });
@@ -92,7 +91,7 @@ describe("when the server says not-subscribed", () => {
   test("opens the Paywall if a resync agrees", async () => {
     await renderPlans(undefined, { backend: { syncEntitlement: async () => NO_ENTITLEMENT } });
 
-    await pressButton("Plan my week");
+    await pressControl("Plan my week");
 
     expect(screen).toHavePathname("/paywall");
   });
@@ -100,7 +99,7 @@ describe("when the server says not-subscribed", () => {
   test("makes the plan if a resync finds the subscription", async () => {
     await renderPlans(undefined, { backend: { syncEntitlement: async () => PRO_ENTITLEMENT } });
 
-    await pressButton("Plan my week");
+    await pressControl("Plan my week");
 
     expect(screen.getByRole("button", TONIGHT)).toBeVisible();
   });
@@ -108,7 +107,7 @@ describe("when the server says not-subscribed", () => {
   test("offers a retry if the resync fails", async () => {
     await renderPlans();
 
-    await pressButton("Plan my week");
+    await pressControl("Plan my week");
 
     expect(screen.getByRole("button", { name: "Try again" })).toBeVisible();
   });
@@ -118,10 +117,10 @@ test("a day of the rescue plan is done as a normal rescue", async () => {
   generatePlan.mockResolvedValue({ days: listSampleDinners(), freezeIds: [] });
   const { readKitchen } = await renderPlans();
   fireEvent.press(screen.getByRole("radio", { name: "Rescue plan" }));
-  await pressButton("Plan my rescues");
+  await pressControl("Plan my rescues");
 
-  await pressButton("Start: Beef bowls");
-  await pressButton("I did it");
+  await pressControl("Start: Beef bowls");
+  await pressControl("I did it");
 
   const { days } = (await readKitchen()).plans.rescue;
   expect(days.map(({ status }) => status)).toEqual(["cooked", "planned", "planned"]);

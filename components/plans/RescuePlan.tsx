@@ -3,7 +3,6 @@ import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { CardAction } from "@/components/ui/CardAction";
-import type { LocalDate } from "@/domain/dates";
 import { hasDish } from "@/domain/plans/days";
 import type { Night } from "@/domain/plans/review";
 import { useCookPlanDay } from "@/hooks/plans/useCookPlanDay";
@@ -21,11 +20,11 @@ export function RescuePlan(props: PlanViewProps) {
   const { plan, today, isPlanning, onChange } = props;
   const { nights, outlook } = usePlanReview(plan, today);
   const cookPlanDay = useCookPlanDay();
-  const [selectedDate, setSelectedDate] = useState<LocalDate>();
-  const selectedNight = nights.find(({ day }) => day.date === selectedDate);
+  const [selectedId, setSelectedId] = useState<string>();
+  const selectedNight = nights.find(({ day }) => day.rescueId === selectedId);
 
   function startRescue({ day }: Night) {
-    setSelectedDate(undefined);
+    setSelectedId(undefined);
     cookPlanDay(day.rescueId);
   }
 
@@ -52,7 +51,7 @@ export function RescuePlan(props: PlanViewProps) {
                 />
               )
             }
-            onPress={hasDish(night.day) ? () => setSelectedDate(night.day.date) : undefined}
+            onPress={hasDish(night.day) ? () => setSelectedId(night.day.rescueId) : undefined}
           />
         ))}
         <Button
@@ -68,7 +67,7 @@ export function RescuePlan(props: PlanViewProps) {
         <DishSheet
           night={selectedNight}
           plan={plan}
-          onClose={() => setSelectedDate(undefined)}
+          onClose={() => setSelectedId(undefined)}
           footer={
             selectedNight.state === "ready" && (
               <Button

@@ -13,8 +13,7 @@ import {
   listTitles,
   removeItem,
 } from "@/test/support/planBuilders";
-import { advanceTime, renderApp } from "@/test/support/renderApp";
-import { pressButton } from "@/test/support/renderScan";
+import { advanceTime, pressControl, renderApp } from "@/test/support/renderApp";
 
 const MONDAY_NOON = new Date(2026, 5, 1, 12).getTime();
 const MINUTE_MS = 60_000;
@@ -62,7 +61,7 @@ test("says why each dinner is on its night", async () => {
 test("a dinner opens to its ingredients, steps and safety notes without the server", async () => {
   await renderWeek();
 
-  await pressButton(/^Tuesday: Spinach omelette/);
+  await pressControl(/^Tuesday: Spinach omelette/);
 
   for (const text of ["Eggs", "Cook it through.", "Cook until piping hot."]) {
     expect(screen.getByText(text)).toBeVisible();
@@ -73,7 +72,7 @@ test("an open night says what to buy", async () => {
   const suggestion = { dishTitle: "Dal", foodNames: ["Red lentils", "Curry powder"] };
   await renderWeek({ kitchen: buildPlannedKitchen([buildOpenDay(1, [suggestion])]) });
 
-  await pressButton(/^Tuesday: Open night/);
+  await pressControl(/^Tuesday: Open night/);
 
   expect(screen.getByText("Buy red lentils and curry powder")).toBeVisible();
 });
@@ -81,26 +80,26 @@ test("an open night says what to buy", async () => {
 test("food that no dinner uses is one tap from its freezer save", async () => {
   await renderWeek();
 
-  await pressButton("Freeze: Bananas");
+  await pressControl("Freeze: Bananas");
 
   expect(screen).toHavePathnameWithParams("/rescue?itemId=bananas&type=freeze");
 });
 
 test("pins and unpins a dinner without the server", async () => {
   await renderWeek();
-  await pressButton(/^Tuesday: Spinach omelette/);
+  await pressControl(/^Tuesday: Spinach omelette/);
 
-  await pressButton("Pin: Spinach omelette");
-  await pressButton("Unpin: Tuesday");
+  await pressControl("Pin: Spinach omelette");
+  await pressControl("Unpin: Tuesday");
 
   expect(getButton("Swap: Tuesday")).toBeVisible();
 });
 
 test("a night out offers the way back in", async () => {
   await renderWeek({ nextDays: listSampleDinners().slice(0, 1) });
-  await pressButton(/^Tuesday: Spinach omelette/);
+  await pressControl(/^Tuesday: Spinach omelette/);
 
-  await pressButton("Night out: Spinach omelette");
+  await pressControl("Night out: Spinach omelette");
 
   expect(screen.getByText("Tuesday is a night out. 1 other night changed too.")).toBeVisible();
   expect(getButton("Back in: Tuesday")).toBeVisible();
@@ -108,10 +107,10 @@ test("a night out offers the way back in", async () => {
 
 test("a swap can be undone", async () => {
   await renderWeek({ nextDays: [buildDinner(0, "Meatballs", ["beef-mince"])] });
-  await pressButton("Swap: Tonight");
+  await pressControl("Swap: Tonight");
   expect(getButton(/^Tonight: Meatballs/)).toBeVisible();
 
-  await pressButton("Undo");
+  await pressControl("Undo");
 
   expect(getButton(/^Tonight: Beef bowls/)).toBeVisible();
 });
@@ -119,7 +118,7 @@ test("a swap can be undone", async () => {
 test("a swap without an alternative keeps the dinner and says so", async () => {
   await renderWeek({ nextDays: listSampleDinners().slice(1) });
 
-  await pressButton("Swap: Tonight");
+  await pressControl("Swap: Tonight");
 
   expect(screen.getByText(/can't make anything else that night/)).toBeVisible();
   expect(getButton(/^Tonight: Beef bowls/)).toBeVisible();
@@ -127,9 +126,9 @@ test("a swap without an alternative keeps the dinner and says so", async () => {
 
 describe("a new household size", () => {
   async function replanForThree() {
-    await pressButton("Cooking for 2 people");
-    await pressButton("More people");
-    await pressButton("Replan for 3 people");
+    await pressControl("Cooking for 2 people");
+    await pressControl("More people");
+    await pressControl("Replan for 3 people");
   }
 
   test("is stored with the new plan", async () => {
@@ -158,7 +157,7 @@ test("one tap repairs a night whose food is gone", async () => {
   });
   expect(screen.getByText("Tuesday needs a fix")).toBeVisible();
 
-  await pressButton("Repair plan");
+  await pressControl("Repair plan");
 
   expect(listTitles((await readKitchen()).plans.weekly)).toEqual([
     "Beef bowls",
@@ -194,9 +193,9 @@ describe("after Monday's dinner is cooked", () => {
 
   test("a missed dinner whose food is still in date can be marked as cooked", async () => {
     await advanceDays(2);
-    await pressButton(/^Tuesday: Spinach omelette/);
+    await pressControl(/^Tuesday: Spinach omelette/);
 
-    await pressButton("Mark as cooked");
+    await pressControl("Mark as cooked");
 
     expect(getButton("I did it")).toBeVisible();
   });

@@ -5,7 +5,6 @@ import { Button } from "@/components/ui/Button";
 import { CardAction } from "@/components/ui/CardAction";
 import { Heading } from "@/components/ui/Heading";
 import { Row } from "@/components/ui/Row";
-import type { LocalDate } from "@/domain/dates";
 import { hasDish } from "@/domain/plans/days";
 import { formatWeekday } from "@/domain/plans/descriptions";
 import type { Night } from "@/domain/plans/review";
@@ -30,15 +29,17 @@ export function WeeklyPlan(props: PlanViewProps) {
   const { nights, outlook } = usePlanReview(plan, today);
   const listActions = useNightActions(props);
   const cookPlanDay = useCookPlanDay();
-  const [selectedDate, setSelectedDate] = useState<LocalDate>();
+  const [selectedId, setSelectedId] = useState<string>();
 
   const tonight = nights.find(({ day }) => day.date === today);
-  const selectedNight = nights.find(({ day }) => day.date === selectedDate);
+  const selectedNight = nights.find(
+    ({ state, day }) => day.rescueId === selectedId && state !== "skipped",
+  );
   const pastNights = nights.filter(({ day }) => day.date < today);
   const pastDinners = pastNights.filter(({ day }) => hasDish(day));
 
   function renderNight(night: Night) {
-    const { date } = night.day;
+    const { date, rescueId } = night.day;
     const [action] = night.state === "open" ? [] : listActions(night);
     return (
       <NightCard
@@ -47,7 +48,7 @@ export function WeeklyPlan(props: PlanViewProps) {
         plan={plan}
         today={today}
         action={action && <CardAction {...action} subject={formatWeekday(date)} />}
-        onPress={night.state === "skipped" ? undefined : () => setSelectedDate(date)}
+        onPress={night.state === "skipped" ? undefined : () => setSelectedId(rescueId)}
       />
     );
   }
@@ -61,7 +62,7 @@ export function WeeklyPlan(props: PlanViewProps) {
         plan={plan}
         isPlanning={isPlanning}
         action={listActions(night)[0]}
-        onOpen={() => setSelectedDate(today)}
+        onOpen={() => setSelectedId(night.day.rescueId)}
         onCook={() => cookPlanDay(night.day.rescueId)}
       />
     );
@@ -108,7 +109,7 @@ export function WeeklyPlan(props: PlanViewProps) {
           night={selectedNight}
           actions={listActions(selectedNight)}
           onCook={() => cookPlanDay(selectedNight.day.rescueId)}
-          onClose={() => setSelectedDate(undefined)}
+          onClose={() => setSelectedId(undefined)}
         />
       )}
     </>

@@ -39,7 +39,7 @@ export function useNightActions({
     }
     if (state === "open") return [skip];
     return status === "pinned"
-      ? [createAction("Unpin", "lock-closed", () => setPinned(false)), swap, skip]
-      : [swap, createAction("Pin", "lock-open", () => setPinned(true)), skip];
+      ? [createAction("Unpin", "bookmark", () => setPinned(false)), swap, skip]
+      : [swap, createAction("Pin", "bookmark-outline", () => setPinned(true)), skip];
   };
 }

@@ -41,7 +41,7 @@ function getRepairAdvice(plan: Plan, nights: readonly Night[]): PlanAdvice | nul
     title: isOnlyMissed
       ? `${weekdays} slipped by`
       : `${weekdays} ${isSingle ? "needs" : "need"} a fix`,
-    message: `${cause}A repair keeps the rest of your plan as it is.`,
+    message: `${cause}One tap replans what is left and keeps the other dishes.`,
     actionLabel: "Repair plan",
     change: { type: "repair" },
   };

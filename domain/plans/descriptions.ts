@@ -46,7 +46,7 @@ export function describeNight(night: Night, plan: Plan): string {
     case "missed":
       return "Missed";
     case "skipped":
-      return "No food is waiting on you";
+      return "Enjoy the night off";
     case "open": {
       if (plan.kind === "rescue") return "Nothing to rescue";
       const [suggestion] = night.day.suggestions ?? [];

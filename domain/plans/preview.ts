@@ -4,7 +4,7 @@ import { filterDueWithin, isPastDate, sortByExpiry } from "../freshness";
 import type { FoodItem, Kitchen } from "../model";
 import { sumMoney } from "../money";
 
-const PREVIEW_NIGHT_COUNT = 4;
+const PREVIEW_NIGHT_COUNT = 5;
 
 export interface PreviewNight {
   date: LocalDate;

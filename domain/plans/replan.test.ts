@@ -9,7 +9,7 @@ import {
   storeResponse,
 } from "@/test/support/planBuilders";
 
-import { insertItems } from "../pantry";
+import { insertItems, patchItem } from "../pantry";
 import { requestPlan } from "./replan";
 import { setDinnerPinned } from "./updates";
 
@@ -94,7 +94,25 @@ test("moving a dinner to today exchanges the two dates", async () => {
   expect(request.pinned.map(({ date }) => date)).toEqual([2, 1, 0].map(getDateIn));
 });
 
+test("a dinner whose food won't last until its night can be moved to today", async () => {
+  const kitchen = patchItem(buildPlannedKitchen(), "spinach", { expiresOn: getDateIn(0) });
+
+  const { request } = await runChange(kitchen, { type: "move-to-today", date: getDateIn(1) });
+
+  expect(request.pinned[0]).toMatchObject({ rescueTitle: "Spinach omelette", date: getDateIn(0) });
+});
+
 describe("a swap", () => {
+  test("is forgotten after a week", async () => {
+    const kitchen = buildPlannedKitchen();
+    kitchen.plans.weekly.swaps = [
+      { title: "Stew", swappedOn: getDateIn(-7) },
+      { title: "Curry", swappedOn: getDateIn(-6) },
+    ];
+
+    expect((await runChange(kitchen, { type: "repair" })).request.avoidTitles).toEqual(["Curry"]);
+  });
+
   test("keeps the other nights", async () => {
     const { pinnedTitles } = await runChange(buildPlannedKitchen(), SWAP_TONIGHT, {
       answers: [[MEATBALLS, OMELETTE, FRIED_RICE]],

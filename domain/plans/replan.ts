@@ -1,12 +1,14 @@
 /** Turns a change that the user asks for into calls to the planner. */
-import type { LocalDate } from "../dates";
+import { countDaysBetween, DAYS_PER_WEEK, type LocalDate } from "../dates";
 import type { Kitchen, Plan, PlanDay, PlanKind, StoredPlanDay } from "../model";
 import { listCookableEntries } from "../rescues";
 import type { GeneratePlanRequest, GeneratePlanResponse, PinnedDay } from "../wire";
+import { findCookableNight } from "./cooking";
 import { getCurrentPlan, getEndDate, hasDish } from "./days";
 import { reviewPlan, type ReadyNight } from "./review";
 
-const MAX_SWAPPED_TITLES = 50;
+/** Keeps `avoidTitles` within the limit of the request schema. */
+const MAX_SWAP_COUNT = 150;
 
 export type PlanChange =
   /** Plans every night afresh, except pinned dinners and nights out. */
@@ -23,11 +25,17 @@ export interface PlanJob {
 
 type GeneratePlan = (request: GeneratePlanRequest) => Promise<GeneratePlanResponse>;
 
-/** Returns the titles that `plan` must not offer once `change` is made. */
-export function listSwappedTitles(plan: Plan | null, change: PlanChange): string[] {
+/** Returns the swaps of the past week, including the one that `change` makes. */
+export function listRecentSwaps(
+  plan: Plan | null,
+  { change, today }: PlanJob,
+): NonNullable<Plan["swaps"]> {
+  const swaps = (plan?.swaps ?? []).filter(
+    ({ swappedOn }) => countDaysBetween(swappedOn, today) < DAYS_PER_WEEK,
+  );
   const swappedDay = plan?.days.find(({ date }) => change.type === "swap" && date === change.date);
-  const titles = plan?.swappedTitles ?? [];
-  return swappedDay ? [...titles, swappedDay.rescueTitle].slice(-MAX_SWAPPED_TITLES) : titles;
+  if (swappedDay) swaps.push({ title: swappedDay.rescueTitle, swappedOn: today });
+  return swaps.slice(-MAX_SWAP_COUNT);
 }
 
 /**
@@ -54,8 +62,14 @@ export async function requestPlan(
       return planAround(readyDays.filter(isPinned));
     case "repair":
       return planAround(readyDays);
-    case "move-to-today":
-      return planAround(readyDays.map((day) => exchangeDates(day, today, change.date)));
+    case "move-to-today": {
+      // A dish whose food won't last until its own night can still be cooked today.
+      const movedDays = plan.days
+        .filter(({ date }) => date === change.date)
+        .flatMap(({ rescueId }) => findCookableNight(kitchen, rescueId, today)?.day ?? []);
+      const days = [...movedDays, ...readyDays.filter(({ date }) => date !== change.date)];
+      return planAround(days.map((day) => exchangeDates(day, today, change.date)));
+    }
     case "skip": {
       const freesUrgentFood = readyNights.some(
         (night) => night.day.date === change.date && usesUrgentFood(night, plan),
@@ -84,11 +98,8 @@ async function fillNight(
   return isFilled(rearranged, date) && dinnerCount > otherDays.length ? rearranged : response;
 }
 
-function createRequest(
-  kitchen: Kitchen,
-  plan: Plan | null,
-  { kind, change, today }: PlanJob,
-): GeneratePlanRequest {
+function createRequest(kitchen: Kitchen, plan: Plan | null, job: PlanJob): GeneratePlanRequest {
+  const { kind, change, today } = job;
   const days = plan?.days ?? [];
   const cookedTitles = days.filter((day) => day.status === "cooked").map((day) => day.rescueTitle);
   const newServings = change.type === "replan" ? change.servings : undefined;
@@ -99,7 +110,7 @@ function createRequest(
     pantry: listCookableEntries(kitchen, today),
     servings: newServings ?? kitchen.preferences.servings,
     skipDates: listSkipDates(days, change, today),
-    avoidTitles: [...cookedTitles, ...listSwappedTitles(plan, change)],
+    avoidTitles: [...cookedTitles, ...listRecentSwaps(plan, job).map(({ title }) => title)],
     ...(keepsLength && { dayCount: days.length }),
   };
 }

@@ -33,6 +33,7 @@ export function getPortionsLeft(stock: Stock, item: FoodItem): number {
 
 /** Removes from `stock` the share of `item` that one dish for `servings` people takes. */
 export function takePortions(stock: Stock, item: FoodItem, servings: number): void {
-  const portions = getPortionsLeft(stock, item);
+  // An estimate must not be passed as `portions`, because a stored count is rounded differently.
+  const portions = stock.portionsLeft.get(item) ?? item.portions;
   stock.portionsLeft.set(item, getPortionsLeftAfterDish({ ...item, portions }, servings));
 }

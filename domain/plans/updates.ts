@@ -4,7 +4,7 @@ import type { Kitchen, Plan, PlanDay, PlanKind, StoredPlanDay } from "../model";
 import { toItemSummary } from "../pantry";
 import type { GeneratePlanResponse } from "../wire";
 import { getCurrentPlan, isSameDish, isUncooked, listIngredientIds } from "./days";
-import { listSwappedTitles, type PlanChange, type PlanJob } from "./replan";
+import { listRecentSwaps, type PlanChange, type PlanJob } from "./replan";
 import { createStock, getPortionsLeft, resolveItems, takePortions, type Stock } from "./stock";
 
 interface PlanResult extends PlanJob {
@@ -45,7 +45,7 @@ export function storePlan(kitchen: Kitchen, result: PlanResult): Kitchen {
     freezeIds: response.freezeIds,
     ingredients: [...itemIds].flatMap((id) => summariesById.get(id) ?? []).map(toItemSummary),
     plannedAt: result.requestedAt,
-    swappedTitles: listSwappedTitles(previousPlan, change),
+    swaps: listRecentSwaps(previousPlan, result),
   };
   const servings = change.type === "replan" ? change.servings : undefined;
   return setServings(replacePlan(kitchen, plan), servings ?? kitchen.preferences.servings);

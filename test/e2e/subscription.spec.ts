@@ -35,7 +35,7 @@ test("acceptance 9: 80 points show stage 3 for a free user, and stage 4 after su
   await expect(page.getByRole("radio", { name: /^Stage 3.*current/ })).toBeVisible();
   await expect(page.getByRole("radio", { name: /^Stage 4.*locked/ })).toBeVisible();
 
-  await getButton(page, /Pro$/).click();
+  await getButton(page, "50 points banked").click();
   await getButton(page, "Start free trial").click();
   await expect(getVisibleText(page, "Pip is now a Bloom!")).toBeVisible();
   await getButton(page, "Continue").click();
