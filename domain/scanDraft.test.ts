@@ -1,9 +1,9 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { buildItem, getDateIn } from "@/test/support/builders";
 import { buildScannedKitchen, buildSeenItem, listJournalScans } from "@/test/support/scanBuilders";
 
-import { FOODS } from "./foods";
+import { listFoods } from "./foods";
 import { toMoment } from "./kitchen";
 import { closeItem } from "./pantry";
 import {
@@ -115,7 +115,7 @@ describe("a rescan", () => {
   });
 
   test("of the same foods adds nothing", () => {
-    const foodNames = fc.array(fc.constantFrom(...FOODS.map((food) => food.name)), {
+    const foodNames = fc.array(fc.constantFrom(...listFoods().map((food) => food.name)), {
       minLength: 1,
       maxLength: 25,
     });

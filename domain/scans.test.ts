@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { admitFreeScan, chargeFreeScan, INITIAL_USAGE } from "@/functions/src/usage/usageRules";
 import { buildKitchen } from "@/test/support/builders";
@@ -57,7 +57,7 @@ test("the server refunds a lost response, whichever of several unanswered reques
         kitchen = markScanPending(kitchen, scan);
         const request = { ...getRequestIds(kitchen, scan), today };
         if (index === chargedIndex) {
-          usage = chargeFreeScan(admitFreeScan(usage, request), request.scanId);
+          usage = chargeFreeScan(admitFreeScan(usage, request), request);
         }
         kitchen = recordUnansweredScan(kitchen, scan);
       }
@@ -67,6 +67,21 @@ test("the server refunds a lost response, whichever of several unanswered reques
     }),
     { seed: 1, numRuns: 40 },
   );
+});
+
+test("the server counts one scan when a cancelled scan is charged while its retry runs", () => {
+  const requests = [firstScan, secondScan].map((scan) => ({
+    ...getRequestIds(kitchenWithPendingScan, scan),
+    today: "2026-06-01",
+  }));
+  const admittedUsage = requests.reduce(admitFreeScan, {
+    ...INITIAL_USAGE,
+    hasUsedFirstScan: true,
+  });
+
+  const usage = requests.reduce(chargeFreeScan, admittedUsage);
+
+  expect(usage.scansUsed).toBe(1);
 });
 
 test("the allowance belongs to the date on which the scan was sent", () => {

@@ -1,8 +1,7 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { buildKitchen, getDateIn } from "@/test/support/builders";
-import { advanceTime, renderApp } from "@/test/support/renderApp";
-import { pressButton } from "@/test/support/renderScan";
+import { advanceTime, pressControl, renderApp } from "@/test/support/renderApp";
 
 const device = { photoConsent: false };
 
@@ -19,7 +18,7 @@ test.each([
 ])("%s stores photoConsent=%s and opens Home", async (label, photoConsent) => {
   const { readKitchen } = await renderApp({ kitchen: null });
 
-  await pressButton(label);
+  await pressControl(label);
 
   expect(screen).toHavePathname("/");
   expect((await readKitchen()).device.photoConsent).toBe(photoConsent);
@@ -32,9 +31,9 @@ test.each([
 ])("after the Scan button, %s with %i scans left opens %s", async (label, scansLeft, pathname) => {
   const scanAllowance = { date: getDateIn(0), scansLeft };
   await renderApp({ kitchen: buildKitchen({ device, scanAllowance }) });
-  await pressButton(/^Scan, /);
+  await pressControl(/^Scan, /);
 
-  await pressButton(label);
+  await pressControl(label);
 
   expect(screen).toHavePathname(pathname);
 });
@@ -44,7 +43,7 @@ test("Allow returns to Settings when Settings asked", async () => {
   fireEvent(screen.getByRole("switch", { name: "Photo consent" }), "valueChange", true);
   await advanceTime(0);
 
-  await pressButton("Allow");
+  await pressControl("Allow");
 
   expect(screen).toHavePathname("/settings");
 });
@@ -53,7 +52,7 @@ test("stays open when the answer cannot be saved", async () => {
   const { services } = await renderApp({ kitchen: null });
   jest.spyOn(services.storage, "setItem").mockRejectedValue(new Error("Disk full"));
 
-  await pressButton("Allow");
+  await pressControl("Allow");
 
   expect(screen).toHavePathname("/consent");
   expect(screen.getByText(/^Couldn't save that/)).toBeVisible();

@@ -1,11 +1,10 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { buildKitchen, getDateIn } from "@/test/support/builders";
-import { advanceTime } from "@/test/support/renderApp";
+import { advanceTime, pressControl } from "@/test/support/renderApp";
 import {
   createPendingCall,
   PICKED_PHOTO,
-  pressButton,
   renderScan,
   SCAN_RESPONSE,
 } from "@/test/support/renderScan";
@@ -35,7 +34,7 @@ describe("a scan", () => {
     const { services } = await renderScan({ kitchen });
     fireEvent.press(screen.getByRole("radio", { name: "Counter" }));
 
-    await pressButton("Take photo");
+    await pressControl("Take photo");
 
     expect(services.backend.analyzePhoto.mock.calls[0][0]).toStrictEqual({
       scanId: expect.any(String),
@@ -48,10 +47,10 @@ describe("a scan", () => {
 
   test("opens the result, from which Back leads to Home", async () => {
     await renderScan();
-    await pressButton("Open gallery");
+    await pressControl("Open gallery");
     expect(screen.getByText("Spinach")).toBeVisible();
 
-    await pressButton("Back");
+    await pressControl("Back");
 
     expect(screen).toHavePathname("/");
   });
@@ -60,8 +59,8 @@ describe("a scan", () => {
     const [pickPhoto] = createPendingCall();
     await renderScan({ photos: { pickPhoto } });
 
-    await pressButton("Take photo");
-    await pressButton("Take photo");
+    await pressControl("Take photo");
+    await pressControl("Take photo");
 
     expect(pickPhoto).toHaveBeenCalledTimes(1);
   });
@@ -69,7 +68,7 @@ describe("a scan", () => {
   test("sends nothing when the picker is cancelled", async () => {
     const { services } = await renderScan({ photos: { pickPhoto: async () => null } });
 
-    await pressButton("Take photo");
+    await pressControl("Take photo");
 
     expect(services.backend.analyzePhoto).not.toHaveBeenCalled();
     expect(screen.getByRole("button", { name: "Take photo" })).toBeEnabled();
@@ -80,7 +79,7 @@ describe("a running scan", () => {
   async function startScan() {
     const [analyzePhoto, resolveCall] = createPendingCall();
     const app = await renderScan({ analyzePhoto });
-    await pressButton("Take photo");
+    await pressControl("Take photo");
     return { ...app, analyzePhoto, resolveCall };
   }
 
@@ -100,7 +99,7 @@ describe("a running scan", () => {
   test.each(["Cancel", "Back"])("drops a response that arrives after %s", async (label) => {
     const { readKitchen, resolveCall } = await startScan();
 
-    await pressButton(label);
+    await pressControl(label);
     await resolveCall(SCAN_RESPONSE);
 
     expect(await readKitchen()).toMatchObject({ scanDraft: null, scanAllowance: null });
@@ -109,11 +108,20 @@ describe("a running scan", () => {
   test("is replaced by Try again after Cancel", async () => {
     const { analyzePhoto } = await startScan();
 
-    await pressButton("Cancel");
-    await pressButton("Try again");
+    await pressControl("Cancel");
+    await pressControl("Try again");
 
     const [[firstRequest], [secondRequest]] = analyzePhoto.mock.calls;
     expect(secondRequest.replaces).toBe(firstRequest.scanId);
+  });
+
+  test("warns a free user that a second cancellation may be charged", async () => {
+    await startScan();
+
+    await pressControl("Cancel");
+    await pressControl("Try again");
+
+    expect(screen.getByText(/may still count as a scan/)).toBeVisible();
   });
 
   test("is replaced by the next scan after the app is killed", async () => {
@@ -122,7 +130,7 @@ describe("a running scan", () => {
     screen.unmount();
     const { services } = await renderScan({ kitchen });
 
-    await pressButton("Take photo");
+    await pressControl("Take photo");
 
     expect(services.backend.analyzePhoto).toHaveBeenCalledWith(
       expect.objectContaining({ replaces: analyzePhoto.mock.calls[0][0].scanId }),
@@ -142,7 +150,7 @@ describe("at launch", () => {
     const { services } = await launchWithPendingPhoto();
     expect(services.backend.analyzePhoto).not.toHaveBeenCalled();
 
-    await pressButton("Scan this photo");
+    await pressControl("Scan this photo");
 
     expect(screen).toHavePathname("/scan-result");
   });

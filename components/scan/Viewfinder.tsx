@@ -50,7 +50,7 @@ export function Viewfinder({ location, photo, isScanning }: ViewfinderProps) {
           style={StyleSheet.absoluteFill}
         />
       )}
-      {isScanning && <ScanBeam frameHeight={height} />}
+      {photo && isScanning && <ScanBeam frameHeight={height} />}
       {CORNERS.map((corner, index) => (
         <View key={index} style={[styles.corner, !isExample && styles.photoCorner, corner]} />
       ))}

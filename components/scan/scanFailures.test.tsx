@@ -3,19 +3,15 @@ import { act, screen } from "expo-router/testing-library";
 import { BackendError } from "@/services/backend";
 import { PhotoError } from "@/services/photos";
 import { buildKitchen } from "@/test/support/builders";
-import {
-  createPendingCall,
-  pressButton,
-  renderScan,
-  SCAN_RESPONSE,
-} from "@/test/support/renderScan";
+import { pressControl } from "@/test/support/renderApp";
+import { createPendingCall, renderScan, SCAN_RESPONSE } from "@/test/support/renderScan";
 import { listJournalScans } from "@/test/support/scanBuilders";
 
 /** The first request fails with `reason`, and later ones succeed. */
 async function failFirstScan(reason, kitchen) {
   const app = await renderScan({ kitchen });
   app.services.backend.analyzePhoto.mockRejectedValueOnce(new BackendError(reason));
-  await pressButton("Take photo");
+  await pressControl("Take photo");
   return app;
 }
 
@@ -36,7 +32,7 @@ describe("a failed request", () => {
   test("can be retried without a new photo", async () => {
     const { services } = await failFirstScan("unreadable");
 
-    await pressButton("Try again");
+    await pressControl("Try again");
 
     expect(screen).toHavePathname("/scan-result");
     expect(services.photos.pickPhoto).toHaveBeenCalledTimes(1);
@@ -49,7 +45,7 @@ describe("a failed request", () => {
   ])("with reason=%s is named in the next request's replaces: %s", async (reason, isReplaced) => {
     const { services } = await failFirstScan(reason);
 
-    await pressButton("Try again");
+    await pressControl("Try again");
 
     const [[firstRequest], [secondRequest]] = services.backend.analyzePhoto.mock.calls;
     expect(secondRequest.replaces).toBe(isReplaced ? firstRequest.scanId : undefined);
@@ -81,7 +77,7 @@ describe("a failed request", () => {
 test("a photo without food asks for another photo", async () => {
   await renderScan({ analyzePhoto: async () => ({ items: [], scansLeft: 1 }) });
 
-  await pressButton("Take photo");
+  await pressControl("Take photo");
 
   expect(screen.getByText("No food found, try a closer photo")).toBeVisible();
   expect(screen.queryByText("Try again")).toBeNull();
@@ -91,7 +87,7 @@ describe("offline", () => {
   test("the camera does not open", async () => {
     const { services } = await renderScan({ connectivity: { isOffline: async () => true } });
 
-    await pressButton("Take photo");
+    await pressControl("Take photo");
 
     expect(screen.getByText("You're offline; connect to scan")).toBeVisible();
     expect(services.photos.pickPhoto).not.toHaveBeenCalled();
@@ -101,7 +97,7 @@ describe("offline", () => {
     const subscribeToReconnect = jest.fn(() => () => {});
     const { services } = await renderScan({ connectivity: { subscribeToReconnect } });
     services.connectivity.isOffline.mockResolvedValueOnce(false).mockResolvedValueOnce(true);
-    await pressButton("Take photo");
+    await pressControl("Take photo");
     expect(screen.getByText("You're offline; connect to scan")).toBeVisible();
 
     await act(async () => subscribeToReconnect.mock.calls.forEach(([listener]) => listener()));
@@ -115,14 +111,14 @@ describe("a denied camera permission", () => {
   async function denyCamera() {
     const { services } = await renderScan();
     services.photos.pickPhoto.mockRejectedValueOnce(new PhotoError("camera-denied"));
-    await pressButton("Take photo");
+    await pressControl("Take photo");
     return services;
   }
 
   test("offers the system settings", async () => {
     const { openSystemSettings } = await denyCamera();
 
-    await pressButton("Open settings");
+    await pressControl("Open settings");
 
     expect(openSystemSettings).toHaveBeenCalled();
   });
@@ -130,7 +126,7 @@ describe("a denied camera permission", () => {
   test("leaves the gallery working", async () => {
     await denyCamera();
 
-    await pressButton("Open gallery");
+    await pressControl("Open gallery");
 
     expect(screen).toHavePathname("/scan-result");
   });
@@ -144,7 +140,7 @@ test.each([
 ])("explains a failure of %s with reason=%s", async (method, reason, text) => {
   await renderScan({ photos: { [method]: jest.fn().mockRejectedValue(new PhotoError(reason)) } });
 
-  await pressButton("Take photo");
+  await pressControl("Take photo");
 
   expect(screen.getByText(text)).toBeVisible();
 });
@@ -154,7 +150,7 @@ describe("full storage", () => {
     const { services } = await renderScan();
     jest.spyOn(services.storage, "setItem").mockRejectedValue(new Error("Disk full"));
 
-    await pressButton("Take photo");
+    await pressControl("Take photo");
 
     expect(screen.getByText("Your phone may be full")).toBeVisible();
     expect(services.backend.analyzePhoto).not.toHaveBeenCalled();
@@ -163,11 +159,11 @@ describe("full storage", () => {
   test("keeps a result, which Try again writes without another request", async () => {
     const [analyzePhoto, resolveCall] = createPendingCall();
     const { services } = await renderScan({ analyzePhoto });
-    await pressButton("Take photo");
+    await pressControl("Take photo");
     jest.spyOn(services.storage, "setItem").mockRejectedValueOnce(new Error("Disk full"));
     await resolveCall(SCAN_RESPONSE);
 
-    await pressButton("Try again");
+    await pressControl("Try again");
 
     expect(screen.getByText("Spinach")).toBeVisible();
     expect(analyzePhoto).toHaveBeenCalledTimes(1);

@@ -2,13 +2,8 @@ import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { buildKitchen } from "@/test/support/builders";
-import { advanceTime } from "@/test/support/renderApp";
-import {
-  createPendingCall,
-  pressButton,
-  renderScan,
-  THUMBNAIL_BYTES,
-} from "@/test/support/renderScan";
+import { advanceTime, pressControl } from "@/test/support/renderApp";
+import { createPendingCall, renderScan, THUMBNAIL_BYTES } from "@/test/support/renderScan";
 
 async function scanWithStore({ kitchen, put = jest.fn().mockResolvedValue("key") } = {}) {
   const thumbnails = {
@@ -17,7 +12,7 @@ async function scanWithStore({ kitchen, put = jest.fn().mockResolvedValue("key")
     deleteAll: jest.fn().mockResolvedValue(),
   };
   const app = await renderScan({ kitchen, thumbnails });
-  await pressButton("Take photo");
+  await pressControl("Take photo");
   return { ...app, thumbnails };
 }
 
@@ -58,9 +53,9 @@ async function turnThumbnailsOff() {
 }
 
 async function eraseData() {
-  await pressButton("Delete my data");
+  await pressControl("Delete my data");
   fireEvent.changeText(screen.getByLabelText(/DELETE/), "DELETE");
-  await pressButton("Delete");
+  await pressControl("Delete");
 }
 
 test.each([

@@ -27,7 +27,7 @@ export function useDraftEditor(scanId: string) {
     async removeRow(row: ScanDraftRow) {
       if (!(await updateKitchen((kitchen) => removeDraftRow(kitchen, row.id)))) return;
       showToast({
-        message: `${row.name} deleted`,
+        message: `${row.name} deleted from this scan`,
         action: {
           label: "Undo",
           onPress: () => updateKitchen((kitchen) => restoreDraftRow(kitchen, scanId, row)),

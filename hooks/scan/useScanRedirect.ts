@@ -20,8 +20,7 @@ export function useScanRedirect(isLimitReported: boolean): void {
 
   useFocusEffect(
     useCallback(() => {
-      if (pathname === "/scan-result") router.replace(pathname);
-      else if (pathname) router.replace({ pathname, params: { intent: "scan" } });
+      if (pathname) router.replace({ pathname, params: { intent: "scan" } });
     }, [pathname]),
   );
 }

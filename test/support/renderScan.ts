@@ -1,5 +1,3 @@
-import { fireEvent, screen } from "expo-router/testing-library";
-
 import { advanceTime, renderApp } from "./renderApp";
 import { buildSeenItem } from "./scanBuilders";
 
@@ -26,11 +24,6 @@ export function renderScan({ url = "/scan", kitchen, photos, analyzePhoto, ...se
       ...services,
     },
   });
-}
-
-export async function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime(0);
 }
 
 /** Returns a mock function whose calls stay pending until `resolveCall(value)`. */

@@ -2,8 +2,7 @@ import { fireEvent, screen, within } from "expo-router/testing-library";
 
 import { MAX_PANTRY_ITEMS } from "@/domain/limits";
 import { buildItem, getDateIn } from "@/test/support/builders";
-import { renderApp } from "@/test/support/renderApp";
-import { pressButton } from "@/test/support/renderScan";
+import { pressControl, renderApp } from "@/test/support/renderApp";
 import { buildScannedKitchen } from "@/test/support/scanBuilders";
 
 const KNOWN_SECTION = "Already in your fridge";
@@ -25,7 +24,7 @@ test("shows each row's name, days left, quantity, category and value", async () 
 test("offers a scan when there is no draft", async () => {
   await renderApp({ url: "/scan-result" });
 
-  await pressButton("Start a scan");
+  await pressControl("Start a scan");
 
   expect(screen).toHavePathname("/scan");
 });
@@ -33,10 +32,10 @@ test("offers a scan when there is no draft", async () => {
 describe("editing", () => {
   test("stores a change in the draft before it is saved", async () => {
     const { readKitchen } = await renderResult(["Milk"]);
-    await pressButton(/^Milk, /);
+    await pressControl(/^Milk, /);
 
     typeInField("Days left", "6");
-    await pressButton("Save changes");
+    await pressControl("Save changes");
 
     expect((await readKitchen()).scanDraft.rows).toMatchObject([
       { name: "Milk", expiresOn: getDateIn(6), dateSource: "user" },
@@ -45,10 +44,10 @@ describe("editing", () => {
 
   test("adds a missed item at the scanned location", async () => {
     const { readKitchen } = await renderResult(["Milk"]);
-    await pressButton("Add a missed item");
+    await pressControl("Add a missed item");
 
     typeInField("Name", "Bananas");
-    await pressButton("Add item");
+    await pressControl("Add item");
 
     expect((await readKitchen()).scanDraft.rows[1]).toMatchObject({
       name: "Bananas",
@@ -58,10 +57,10 @@ describe("editing", () => {
 
   test("deletes a row, and Undo restores it", async () => {
     await renderResult(["Milk"]);
-    await pressButton("Delete Milk");
+    await pressControl("Delete Milk");
     expect(screen.queryByText("Milk")).toBeNull();
 
-    await pressButton("Undo");
+    await pressControl("Undo");
 
     expect(screen.getByText("Milk")).toBeVisible();
   });
@@ -72,7 +71,7 @@ describe("Save to pantry", () => {
     const { readKitchen } = await renderResult(["Milk", "Eggs"]);
 
     fireEvent.press(screen.getByRole("button", { name: "Save to pantry" }));
-    await pressButton("Save to pantry");
+    await pressControl("Save to pantry");
 
     expect(screen).toHavePathname("/");
     expect(screen.getByText("2 items saved to your pantry")).toBeVisible();
@@ -83,7 +82,7 @@ describe("Save to pantry", () => {
     const { services } = await renderResult(["Milk"]);
     jest.spyOn(services.storage, "setItem").mockRejectedValue(new Error("Disk full"));
 
-    await pressButton("Save to pantry");
+    await pressControl("Save to pantry");
 
     expect(screen.getByText(/^Couldn't save that/)).toBeVisible();
     expect(screen.getByRole("button", { name: "Save to pantry" })).toBeEnabled();
@@ -92,7 +91,7 @@ describe("Save to pantry", () => {
   test("keeps the list when the pantry is full", async () => {
     await renderResult(["Milk"], buildJars(MAX_PANTRY_ITEMS));
 
-    await pressButton("Save to pantry");
+    await pressControl("Save to pantry");
 
     expect(screen.getByText(/^Your pantry is full/)).toBeVisible();
     expect(screen).toHavePathname("/scan-result");
@@ -104,9 +103,9 @@ test.each([
   ["Keep it", "/scan-result", expect.anything()],
 ])("%s in the discard dialog leads to %s", async (label, pathname, scanDraft) => {
   const { readKitchen } = await renderResult(["Milk"]);
-  await pressButton("Discard scan");
+  await pressControl("Discard scan");
 
-  await pressButton(label);
+  await pressControl(label);
 
   expect(screen).toHavePathname(pathname);
   expect(await readKitchen()).toMatchObject({ scanDraft, items: [] });
@@ -122,21 +121,21 @@ describe("a rescan", () => {
 
   test("moves another one to New, and back", async () => {
     await renderResult(["Milk"], [buildItem("Milk")]);
-    await pressButton("It's another one: Milk");
+    await pressControl("It's another one: Milk");
     expect(getSection("New").getByText("Milk")).toBeVisible();
 
-    await pressButton("It's the same one: Milk");
+    await pressControl("It's the same one: Milk");
 
     expect(getSection(KNOWN_SECTION).getByText("Milk")).toBeVisible();
   });
 
   test("applies an edit of a known item to the pantry", async () => {
     const { readKitchen } = await renderResult(["Eggs"], [buildItem("Eggs", { quantity: "12" })]);
-    await pressButton(/^Eggs, /);
+    await pressControl(/^Eggs, /);
 
     typeInField("Quantity", "4");
-    await pressButton("Save changes");
-    await pressButton("Save to pantry");
+    await pressControl("Save changes");
+    await pressControl("Save to pantry");
 
     expect((await readKitchen()).items).toMatchObject([{ id: "eggs", quantity: "4" }]);
   });
@@ -158,7 +157,7 @@ describe("a rescan", () => {
   test("marks an unseen item eaten with one tap", async () => {
     const { readKitchen } = await renderResult(["Milk"], [buildItem("Eggs")]);
 
-    await pressButton("Eaten: Eggs");
+    await pressControl("Eaten: Eggs");
 
     expect((await readKitchen()).journal).toMatchObject([
       { item: { id: "eggs", status: "eaten" } },
@@ -169,7 +168,7 @@ describe("a rescan", () => {
     await renderResult(["Milk"], buildJars(2000));
     expect(screen.getAllByText("Eaten")).toHaveLength(10);
 
-    await pressButton("Show more");
+    await pressControl("Show more");
 
     expect(screen.getAllByText("Eaten")).toHaveLength(20);
   });
