@@ -19,6 +19,7 @@ import {
   EXTRA_OIL,
   FINISH_WITH_CHEESE,
   FINISH_WITH_CITRUS,
+  OIL,
 } from "./phrases";
 
 export const CUPBOARD_PASTA_DISHES = defineDishes(
@@ -135,6 +136,24 @@ export const CUPBOARD_PASTA_DISHES = defineDishes(
         "{aromatic:cut}. {noodles:cook}.",
         `Heat ${EXTRA_OIL} over a medium-high heat. [Fry {eggs=1} for 3 minutes, until set, and lift out.] [Sizzle {aromatic} for 1 minute.]`,
         "Toss {noodles} in the pan with {sauce+heat} until hot and coated[, then top with {eggs}].",
+      ],
+    },
+    {
+      id: "bacon-pasta",
+      cuisine: "Italian",
+      minutes: 20,
+      title: "{pasta:name} tossed with crisp {meat:name}[ and {peas:name}]",
+      slots: {
+        pasta: requireMain(PASTA),
+        meat: requireMain("@bacon chorizo salami smoked-sausage"),
+        peas: allowMain(PEAS),
+        onion: allowAccent(ONIONS),
+        cheese: allowAccent("@hard-cheese"),
+      },
+      steps: [
+        `{onion+meat:cut}. ${BOIL_PASTA}`,
+        `Meanwhile, fry {meat+onion} in ${OIL} over a medium heat for {meat+onion:fry}, until golden. [Add {peas} for {peas:fry}.]`,
+        `Toss in {pasta} with a good splash of the saved water and bubble until glossy. ${FINISH_WITH_CHEESE}`,
       ],
     },
   ],

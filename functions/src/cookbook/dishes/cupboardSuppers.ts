@@ -80,7 +80,7 @@ export const CUPBOARD_SUPPER_DISHES = defineDishes(
       id: "cheesy-rice",
       cuisine: "Italian",
       minutes: 30,
-      title: "Soft, cheesy rice with {onion+cheese:name}",
+      title: "Soft, stirred rice with {onion+cheese:name}",
       slots: {
         rice: requireMain(["risotto-rice", WHITE_RICE]),
         cheese: requireMain(PASTA_CHEESE),

@@ -19,6 +19,7 @@ import { MEATLESS_PASTA_DISHES } from "./meatlessPasta";
 import { PAN_DISHES } from "./panSuppers";
 import { PASTA_DISHES } from "./pasta";
 import { PASTRY_DISHES } from "./pastries";
+import { PULSE_DISHES } from "./pulses";
 import { RICE_DISHES } from "./rice";
 import { SIDE_DISHES } from "./sides";
 import { SIMPLE_PROTEIN_DISHES } from "./simpleProteins";
@@ -51,6 +52,7 @@ export const DISHES: readonly Dish[] = [
   ...PAN_DISHES,
   ...PASTA_DISHES,
   ...PASTRY_DISHES,
+  ...PULSE_DISHES,
   ...RICE_DISHES,
   ...SIDE_DISHES,
   ...SIMPLE_PROTEIN_DISHES,

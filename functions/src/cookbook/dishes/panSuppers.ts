@@ -6,6 +6,7 @@ import {
   CHICKEN,
   COOKING_CREAM,
   COOL_TOPPINGS,
+  CORN,
   FLOUR,
   FRAGRANT_HERBS,
   GRAINS,
@@ -232,6 +233,25 @@ export const PAN_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "
       `{cabbage+onion+mince:cut}. Brown {mince+onion} in ${OIL} over a medium-high heat for {mince+onion:fry}.`,
       `Add {cabbage+spice+tomato} with {=50 ml} water. Cover and cook on low for 18 minutes, until soft. ${COOK_SIDE}`,
       `Taste for salt[ and top with {cream=2 tbsp}]. Serve hot[, with {side}].`,
+    ],
+  },
+  {
+    id: "corn-fritters",
+    cuisine: "Australian",
+    minutes: 20,
+    title: "Golden {corn} fritters",
+    slots: {
+      corn: requireMain([CORN, PEAS]),
+      eggs: requireAccent("eggs"),
+      flour: requireAccent(FLOUR),
+      cheese: allowMain("cheddar feta shredded-cheese"),
+      herb: allowAccent("green-onions cilantro chives"),
+      sauce: allowAccent("sweet-chili-sauce salsa sour-cream"),
+    },
+    steps: [
+      "Whisk {eggs=1} with {flour=40 g}, {=1 tbsp} water and a good pinch of salt to a thick batter.",
+      "{corn+cheese+herb:cut}. Fold in {corn+cheese+herb}.",
+      `Fry heaped spoonfuls in ${EXTRA_OIL} over a medium heat for 3 minutes a side, until golden and set. [Serve with {sauce}.]`,
     ],
   },
 ]);

@@ -76,7 +76,7 @@ export const SOUP_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
     id: "cheese-soup",
     cuisine: "British",
     minutes: 25,
-    title: "Creamy {veg+cheese} soup",
+    title: "Smooth {veg+cheese} soup",
     slots: {
       veg: requireMain("broccoli cauliflower zucchini celery"),
       cheese: requireMain("cheddar blue-cheese gruyere gouda shredded-cheese cheese cream-cheese"),

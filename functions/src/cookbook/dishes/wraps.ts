@@ -190,7 +190,7 @@ export const WRAP_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
     kind: "sandwich",
     cuisine: "American",
     minutes: 20,
-    title: "Well-browned {burgers:name}[ with {cheese+topping:name}]",
+    title: "Juicy {burgers:name}[ with {cheese+topping:name}]",
     slots: {
       burgers: requireMain("burger-patties"),
       buns: allowMain(BURGER_BUNS),
