@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { createKitchen } from "@/domain/kitchen";
 import type { Kitchen } from "@/domain/model";
 import type { KeyValueStorage } from "@/services/keyValueStorage";
 
@@ -14,6 +15,8 @@ import {
 } from "./storageFormat";
 import { createTaskQueue } from "./taskQueue";
 
+const PLACEHOLDER_RECORD: KitchenRecord = { kitchen: createKitchen("", ""), shards: [] };
+
 export type LoadFailure = "read-failed" | StorageFormatError["reason"];
 
 export interface KitchenChange {
@@ -22,7 +25,7 @@ export interface KitchenChange {
 }
 
 export interface KitchenState extends KitchenRecord {
-  /** `kitchen` is empty and cannot be updated until this is "ready". */
+  /** `kitchen` is a placeholder and cannot be updated until this is "ready". */
   status: "loading" | "ready" | LoadFailure;
   /** Increases with each erasure, which invalidates updates that began before it. */
   generation: number;
@@ -56,14 +59,17 @@ export function createKitchenStore(
   return createStore<KitchenState>((set, get) => ({
     status: "loading",
     generation: 0,
-    kitchen: createEmptyKitchen(),
-    shards: [],
+    ...PLACEHOLDER_RECORD,
 
     loadKitchen: () =>
       enqueueTask(async () => {
         try {
           const json = await storage.getItem(KITCHEN_KEY);
-          set({ ...(json === null ? {} : parseKitchenRecord(json)), status: "ready" });
+          const record =
+            json === null
+              ? { kitchen: createEmptyKitchen(), shards: [] }
+              : parseKitchenRecord(json);
+          set({ ...record, status: "ready" });
         } catch (error) {
           set({ status: error instanceof StorageFormatError ? error.reason : "read-failed" });
         }

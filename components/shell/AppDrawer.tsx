@@ -4,12 +4,16 @@ import { useColors } from "@/context/ColorsContext";
 import { sizes } from "@/styles/metrics";
 
 import { DrawerMenu } from "./DrawerMenu";
+import { DrawerScene } from "./DrawerScene";
 
 export function AppDrawer() {
   const colors = useColors();
   return (
     <Drawer
-      backBehavior="history"
+      backBehavior="firstRoute"
+      screenLayout={({ route, children }) => (
+        <DrawerScene routeName={route.name}>{children}</DrawerScene>
+      )}
       drawerContent={(props) => <DrawerMenu {...props} />}
       screenOptions={{
         headerShown: false,
