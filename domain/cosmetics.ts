@@ -14,7 +14,7 @@ export const COSMETICS = [
   { id: "bandana", name: "Bandana" },
 ] as const;
 
-export type Cosmetic = (typeof COSMETICS)[number];
+type Cosmetic = (typeof COSMETICS)[number];
 export type CosmeticId = Cosmetic["id"];
 
 export function findCosmetic(cosmeticId: string | null): Cosmetic | undefined {

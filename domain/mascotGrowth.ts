@@ -2,7 +2,7 @@ import { MAX_FREE_STAGE, STAGE_NAMES, STAGE_THRESHOLDS, STAGES, visibleStage } f
 import type { Kitchen, Mascot, Stage } from "./model";
 import { formatCount } from "./text";
 
-export type StageStatus = "reached" | "current" | "ahead" | "locked";
+type StageStatus = "reached" | "current" | "ahead" | "locked";
 
 export interface Evolution {
   fromStage: Stage;

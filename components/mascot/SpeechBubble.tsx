@@ -4,6 +4,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { createStylesHook } from "@/context/ColorsContext";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import { radii, shadows, sizes, spacing } from "@/styles/metrics";
 
 const TAIL_SIZE = 14;
@@ -18,11 +19,12 @@ interface SpeechBubbleProps {
 
 export function SpeechBubble({ line, tailEdge, hint, onPress }: SpeechBubbleProps) {
   const styles = useStyles();
+  const sideVariant = useIsCompact() ? "captionBold" : "bodyBold";
   return (
     <Touchable aria-label={line} accessibilityHint={hint} onPress={onPress} style={styles.bubble}>
       <View style={[styles.tail, styles[tailEdge]]} />
       <AppText
-        variant={tailEdge === "bottom" ? "subtitle" : "bodyBold"}
+        variant={tailEdge === "bottom" ? "subtitle" : sideVariant}
         color="heading"
         style={styles.line}
       >

@@ -1,9 +1,9 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { buildItem, buildKitchen } from "@/test/support/builders";
 import { rescueItems } from "@/test/support/mascotBuilders";
-import { advanceTime, renderApp } from "@/test/support/renderApp";
+import { advanceTime, pressControl, renderApp } from "@/test/support/renderApp";
 
 import { CHEER_MS, END_MS } from "./timing";
 
@@ -41,7 +41,7 @@ test("it ends on Home", async () => {
 
 test("Skip goes to Home", async () => {
   await renderCelebration();
-  fireEvent.press(screen.getByRole("button", { name: "Skip" }));
+  await pressControl("Skip");
   expect(screen).toHavePathname("/");
 });
 

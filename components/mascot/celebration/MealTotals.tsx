@@ -28,7 +28,7 @@ export function MealTotals({ meal, elapsedMs }: { meal: Meal; elapsedMs: SharedV
 
   return (
     <Row isWrapping>
-      <View style={styles.column}>
+      <View style={styles.sideColumn}>
         <StatTile
           icon="leaf"
           iconColor="success"
@@ -36,15 +36,13 @@ export function MealTotals({ meal, elapsedMs }: { meal: Meal; elapsedMs: SharedV
           label={points === 1 ? "point" : "points"}
         />
       </View>
-      <View style={styles.column}>
-        <StatTile
-          icon="wallet"
-          iconColor="primary"
-          value={formatAmount(meal.valueSaved * progress)}
-          label="saved"
-        />
-      </View>
-      <Animated.View style={[styles.column, streakMotion]}>
+      <StatTile
+        icon="wallet"
+        iconColor="primary"
+        value={formatAmount(meal.valueSaved * progress)}
+        label="saved"
+      />
+      <Animated.View style={[styles.sideColumn, streakMotion]}>
         <StatTile
           icon="flame"
           iconColor={progress === 1 ? "streak" : "outline"}
@@ -57,6 +55,6 @@ export function MealTotals({ meal, elapsedMs }: { meal: Meal; elapsedMs: SharedV
 }
 
 const styles = StyleSheet.create({
-  // Equal minimum widths keep the columns still while the digits change.
-  column: { flexGrow: 1, minWidth: "30%" },
+  // The minimum width keeps the columns still while the digits change.
+  sideColumn: { minWidth: "25%" },
 });

@@ -1,16 +1,11 @@
 import { router } from "expo-router";
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, screen } from "expo-router/testing-library";
 
 import { buildKitchen } from "@/test/support/builders";
-import { advanceTime, renderApp } from "@/test/support/renderApp";
+import { advanceTime, pressControl, renderApp } from "@/test/support/renderApp";
 
 function renderMascot(mascot, { isPro = false, url = "/" } = {}) {
   return renderApp({ url, kitchen: buildKitchen({ mascot, device: { isPro } }) });
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime(0);
 }
 
 test("the stage is recorded only when it has been revealed", async () => {
@@ -25,9 +20,9 @@ test("the stage is recorded only when it has been revealed", async () => {
 test("banked stages play in order and return to the Mascot screen", async () => {
   await renderMascot({ feedPoints: 160, stage: 3 }, { isPro: true, url: "/mascot" });
   for (const stageName of ["Bloom", "Guardian"]) {
-    await pressButton("Skip");
+    await pressControl("Skip");
     expect(screen.getByText(`Pip is now a ${stageName}!`)).toBeOnTheScreen();
-    await pressButton("Continue");
+    await pressControl("Continue");
   }
   expect(screen).toHavePathname("/mascot");
 });
@@ -53,8 +48,8 @@ test("Back before the reveal stays on Home and leaves the stage pending", async 
 test("a failed write is reported and does not reopen the evolution", async () => {
   const { services } = await renderMascot({ feedPoints: 10, stage: 1 });
   jest.spyOn(services.storage, "setItem").mockRejectedValue(new Error("Disk full"));
-  await pressButton("Skip");
-  await pressButton("Continue");
+  await pressControl("Skip");
+  await pressControl("Continue");
   expect(screen).toHavePathname("/");
   expect(screen.getByText(/Couldn't save/)).toBeOnTheScreen();
 });

@@ -22,7 +22,7 @@ export function BankedPoints({ points, isPro }: { points: number; isPro: boolean
         label={`${formatCount(bankedPoints, "point")} banked`}
         description={
           proStage > MAX_FREE_STAGE
-            ? `With Pro, Pip becomes a ${STAGE_NAMES[proStage]} at once.`
+            ? `Pro makes Pip a ${STAGE_NAMES[proStage]} at once.`
             : "They all count if you ever join Pro."
         }
         accessory={<Icon name="chevron-forward" color="primary" />}

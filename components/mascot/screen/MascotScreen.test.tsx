@@ -1,17 +1,12 @@
 import { subMonths } from "date-fns/subMonths";
-import { fireEvent, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 
 import { buildItem, buildKitchen, getDateIn } from "@/test/support/builders";
 import { rescueItems } from "@/test/support/mascotBuilders";
-import { advanceTime, renderApp } from "@/test/support/renderApp";
+import { pressControl, renderApp } from "@/test/support/renderApp";
 
 function renderScreen(kitchen = buildKitchen()) {
   return renderApp({ url: "/mascot", kitchen });
-}
-
-async function selectOption(name) {
-  fireEvent.press(screen.getByRole("radio", { name }));
-  await advanceTime(0);
 }
 
 describe("stages", () => {
@@ -36,9 +31,8 @@ describe("stages", () => {
 
   test("the preview of a locked stage leads to the Paywall", async () => {
     await renderScreen(kitchen);
-    await selectOption(/Guardian/);
-    fireEvent.press(screen.getByRole("button", { name: "Unlock Guardian with Pro" }));
-    await advanceTime(0);
+    await pressControl(/Guardian/, "radio");
+    await pressControl("Unlock Guardian with Pro");
     expect(screen).toHavePathname("/paywall");
   });
 });
@@ -49,7 +43,7 @@ describe("wardrobe", () => {
     ["a subscriber's choice is worn and saved", true, "scarf"],
   ])("%s", async (_title, isPro, expectedId) => {
     const { readKitchen } = await renderScreen(buildKitchen({ device: { isPro } }));
-    await selectOption(/^Scarf/);
+    await pressControl(/^Scarf/, "radio");
     expect(screen.getByLabelText(/Wearing: Scarf/)).toBeOnTheScreen();
     expect((await readKitchen()).mascot.cosmeticId).toBe(expectedId);
   });
@@ -72,7 +66,7 @@ describe("history", () => {
   test("the calendar pages back as far as the first fed day", async () => {
     const instant = subMonths(new Date(), 1);
     await renderScreen(rescueItems(buildKitchen(), [buildItem("Kale")], { instant }));
-    fireEvent.press(screen.getByRole("button", { name: "Previous month" }));
+    await pressControl("Previous month");
     expect(
       screen.getByLabelText(new RegExp(`^Days fed in .*: ${instant.getDate()}$`)),
     ).toBeOnTheScreen();
