@@ -128,7 +128,7 @@ export const MEATLESS_PASTA_DISHES = defineDishes(
       id: "lemon-pasta",
       cuisine: "Italian",
       minutes: 15,
-      title: "{citrus+cream} {pasta:name}",
+      title: "{citrus} {pasta:name} with {cream:name}",
       slots: {
         pasta: requireMain("spaghetti @pasta"),
         citrus: requireMain("lemons"),
