@@ -15,6 +15,17 @@ async function createReturningCaller() {
   return caller;
 }
 
+/** Starts a scan and holds it at the AI. Resolves with a function that finishes it. */
+async function startScan(caller, overrides?) {
+  const heldResponse = mockAi.holdNextResponse();
+  const outcome = getOutcome(caller.scan(overrides));
+  const releaseResponse = await heldResponse;
+  return () => {
+    releaseResponse();
+    return outcome;
+  };
+}
+
 describe("the free limit", () => {
   test("allows the first scan and one more, then refuses without calling the AI", async () => {
     const caller = await createCaller();
@@ -74,12 +85,9 @@ describe("the free limit", () => {
 
   test("is not used by a call that never finishes, as on a crashed instance", async () => {
     const caller = await createReturningCaller();
-    const heldResponse = mockAi.holdNextResponse();
-    const unfinishedScan = getOutcome(caller.scan());
-    const releaseResponse = await heldResponse;
+    const finishScan = await startScan(caller);
     expect(await getOutcome(caller.scan())).toBe("ok");
-    releaseResponse();
-    await unfinishedScan;
+    await finishScan();
   });
 
   test("does not apply to a subscriber", async () => {
@@ -125,15 +133,29 @@ describe("replaces", () => {
     expect(await getOutcome(caller.scan())).toBe("ok");
   });
 
-  test("forgives a scan that finishes after its replacement", async () => {
-    const caller = await createCaller();
-    const heldResponse = mockAi.holdNextResponse();
-    const abandonedScan = caller.scan({ scanId: "abandoned" });
-    const releaseResponse = await heldResponse;
-    await caller.scan({ replaces: "abandoned" });
-    releaseResponse();
-    await abandonedScan;
-    expect(await getOutcome(caller.scan())).toBe("ok");
+  describe.each(["retry", "abandoned"])("in a retry with scanId=%s", (scanId) => {
+    const retry = { scanId, replaces: "abandoned" };
+
+    test("forgives a scan that finishes during the retry", async () => {
+      const caller = await createReturningCaller();
+      const finishAbandonedScan = await startScan(caller, { scanId: "abandoned" });
+      const finishRetry = await startScan(caller, retry);
+      await finishAbandonedScan();
+      expect(await finishRetry()).toBe("ok");
+    });
+
+    test("forgives a scan that finishes after the retry", async () => {
+      const caller = await createCaller();
+      const finishAbandonedScan = await startScan(caller, { scanId: "abandoned" });
+      await caller.scan(retry);
+      await finishAbandonedScan();
+      expect(await getOutcome(caller.scan())).toBe("ok");
+    });
+
+    test("forgives nothing if the earlier scan never arrived", async () => {
+      const caller = await createReturningCaller();
+      expect((await caller.scan(retry)).scansLeft).toBe(0);
+    });
   });
 
   test("is exact under parallel calls", async () => {

@@ -53,6 +53,6 @@ export function chargeScan({ uid }: CallContext, { request, isPro }: ScanCall): 
   return updateUserDocument<Usage>("usage", uid, (usage) => {
     // Admission wrote the document, so only `deleteMyData` can have removed it.
     if (!usage) throw createDeletedUserError();
-    return isPro ? { ...usage, hasUsedFirstScan: true } : chargeFreeScan(usage, request.scanId);
+    return isPro ? { ...usage, hasUsedFirstScan: true } : chargeFreeScan(usage, request);
   });
 }

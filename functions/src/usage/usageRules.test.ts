@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { admitFreeScan, chargeFreeScan, countAiCall, INITIAL_USAGE } from "./usageRules";
 
@@ -13,7 +13,7 @@ const scanRequests = fc.record({
 const events = fc.array(fc.oneof(scanRequests, fc.nat(2)), { maxLength: 60, size: "max" });
 
 function replayEvents(eventList) {
-  const scanIdsInFlight = [];
+  const requestsInFlight = [];
   const dates = new Set();
   let usage = INITIAL_USAGE;
   let successCount = 0;
@@ -21,10 +21,10 @@ function replayEvents(eventList) {
     try {
       if (typeof event !== "number") {
         usage = admitFreeScan(usage, event);
-        scanIdsInFlight.push(event.scanId);
+        requestsInFlight.push(event);
         dates.add(usage.date);
-      } else if (event < scanIdsInFlight.length) {
-        usage = chargeFreeScan(usage, scanIdsInFlight.splice(event, 1)[0]);
+      } else if (event < requestsInFlight.length) {
+        usage = chargeFreeScan(usage, requestsInFlight.splice(event, 1)[0]);
         successCount += 1;
       }
     } catch (error) {
@@ -45,7 +45,7 @@ test("no interleaving yields more than the first scan, plus one counted and one 
 test("replacing yesterday's scan adds nothing to today's allowance", () => {
   const yesterday = { ...INITIAL_USAGE, hasUsedFirstScan: true, date: "2026-06-09" };
   const request = { scanId: "new", today: "2026-06-10", replaces: "lost" };
-  expect(admitFreeScan(chargeFreeScan(yesterday, "lost"), request)).toMatchObject({
+  expect(admitFreeScan(chargeFreeScan(yesterday, { scanId: "lost" }), request)).toMatchObject({
     scansUsed: 0,
     hasForgivenScan: false,
   });

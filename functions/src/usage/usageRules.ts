@@ -12,9 +12,12 @@ import type { AnalyzePhotoRequest } from "@/domain/wire";
 import { createFailure } from "../errors";
 
 /** Per user, UTC day and kind of call. */
-export const MAX_AI_CALLS_PER_DAY = 30;
+const MAX_AI_CALLS_PER_DAY = 30;
 
 type AiCallKind = "scan" | "recipe";
+
+/** A retry may reuse the id of the scan that it replaces. */
+type ScanRequest = Pick<AnalyzePhotoRequest, "scanId" | "today" | "replaces">;
 
 export interface Usage {
   /** UTC date to which `aiCalls` applies. */
@@ -57,7 +60,14 @@ function assertScanAvailable(usage: Usage): void {
 function advanceDate(usage: Usage, today: LocalDate): Usage {
   if (today <= usage.date) return usage;
   const lastCharge = usage.lastCharge?.isFirstScan ? usage.lastCharge : null;
-  return { ...usage, date: today, scansUsed: 0, hasForgivenScan: false, lastCharge };
+  return {
+    ...usage,
+    date: today,
+    scansUsed: 0,
+    hasForgivenScan: false,
+    lastCharge,
+    abandonedScanId: null,
+  };
 }
 
 /** Refunds the latest charge if it was for `scanId`, at most once a day. */
@@ -81,17 +91,16 @@ export function countAiCall(usage: Usage, kind: AiCallKind, utcDate: string): Us
 }
 
 /** Applies the request's date and `replaces`. Fails with "daily-limit" when no scan is left. */
-export function admitFreeScan(
-  usage: Usage,
-  { scanId, today, replaces }: Pick<AnalyzePhotoRequest, "scanId" | "today" | "replaces">,
-): Usage {
+export function admitFreeScan(usage: Usage, { scanId, today, replaces }: ScanRequest): Usage {
   const admitted = forgiveScan(advanceDate(usage, today), replaces);
   assertScanAvailable(admitted);
   return replaces && replaces !== scanId ? { ...admitted, abandonedScanId: replaces } : admitted;
 }
 
-/** Charges a scan that found food. Fails with "daily-limit" if a parallel scan took the last one. */
-export function chargeFreeScan(usage: Usage, scanId: string): Usage {
+/** Charges a scan that found food. Fails with "daily-limit" if parallel scans left none. */
+export function chargeFreeScan(storedUsage: Usage, { scanId, replaces }: ScanRequest): Usage {
+  // The replaced scan may have been charged since this one was admitted.
+  const usage = forgiveScan(storedUsage, replaces);
   assertScanAvailable(usage);
   const isFirstScan = !usage.hasUsedFirstScan;
   const charged = {
@@ -99,6 +108,7 @@ export function chargeFreeScan(usage: Usage, scanId: string): Usage {
     hasUsedFirstScan: true,
     scansUsed: isFirstScan ? usage.scansUsed : usage.scansUsed + 1,
     lastCharge: { scanId, isFirstScan },
+    abandonedScanId: replaces ?? usage.abandonedScanId,
   };
   return forgiveScan(charged, usage.abandonedScanId);
 }
