@@ -1,5 +1,5 @@
 /** Addresses of the local services. Shared by the launcher, the dev app and the tests. */
-import firebaseConfig from "@/firebase.json";
+import projectConfig from "@/firebase.json";
 
 export const PROJECT_ID = "demo-crispling";
 export const EMULATOR_APP_CONFIG = { projectId: PROJECT_ID, apiKey: "demo-api-key" };
@@ -7,9 +7,9 @@ export const LOOPBACK_HOST = "127.0.0.1";
 
 const BASE_PORTS = {
   app: 8081,
-  auth: firebaseConfig.emulators.auth.port,
-  functions: firebaseConfig.emulators.functions.port,
-  firestore: firebaseConfig.emulators.firestore.port,
+  auth: projectConfig.emulators.auth.port,
+  functions: projectConfig.emulators.functions.port,
+  firestore: projectConfig.emulators.firestore.port,
   standIns: 5055,
   // The Firebase CLI also listens on these.
   firestoreWebsocket: 9150,

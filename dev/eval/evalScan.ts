@@ -12,6 +12,7 @@ import { CATEGORIES, LOCATIONS } from "@/domain/model";
 import { recognizeItems, SCAN_TIMEOUT_MS } from "@/functions/src/ai/recognizeItems";
 import { readAiSettings, type AiSettings } from "@/functions/src/ai/settings";
 
+import { getMedian } from "../bench/timing";
 import { AI_SETUP_HINT, getConfiguredAiHost, loadLocalSettings } from "../launcher/aiEnvironment";
 import { LaunchError, runLauncher } from "../launcher/lifecycle";
 import { scoreScan, type ScanScore } from "./scoreScan";
@@ -88,13 +89,13 @@ function printSummary(results: PhotoResult[]): void {
   const sumField = (field: keyof ScanScore) => results.reduce((sum, row) => sum + row[field], 0);
   const formatRatio = (count: number, total: number) =>
     total === 0 ? "n/a" : `${((100 * count) / total).toFixed(1)}% (${count} of ${total})`;
-  const latencies = results.map((row) => row.latencyMs).sort((first, second) => first - second);
+  const latencies = results.map((row) => row.latencyMs);
 
   console.table(results);
   console.log(`Precision  ${formatRatio(sumField("correctCount"), sumField("seenCount"))}
 Recall     ${formatRatio(sumField("recalledCount"), sumField("labelCount"))}
 Failed     ${formatRatio(results.filter((row) => row.hasFailed).length, results.length)}
-Latency    median ${latencies[Math.floor(latencies.length / 2)]} ms, maximum ${latencies.at(-1)} ms`);
+Latency    median ${getMedian(latencies)} ms, maximum ${Math.max(...latencies)} ms`);
 }
 
 runLauncher(async () => {

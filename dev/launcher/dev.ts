@@ -63,7 +63,7 @@ runLauncher(async () => {
   await startBackend({ appHost: isLan ? ALL_INTERFACES : LOOPBACK_HOST, shouldWatch: true });
   printBackendSummary(aiHost);
   if (includesApp) {
-    await startExpo();
+    await startExpo(isLan);
     printAppSummary(isLan);
   }
   await waitForShutdown();

@@ -2,7 +2,7 @@ import { copyFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { stripVTControlCharacters } from "node:util";
 
-import firebaseConfig from "@/firebase.json";
+import projectConfig from "@/firebase.json";
 
 import { getOrigin, getPort, LOOPBACK_HOST, PROJECT_ID, type Service } from "../endpoints";
 import { bundleFunctions } from "./functionsBundle";
@@ -22,7 +22,7 @@ const HIDDEN_LINE_PATTERN =
 /** Writes a Firebase project that runs the dev functions with the production rules. */
 async function writeProject(projectDirectory: string, appHost: string): Promise<void> {
   const getAddress = (service: Service, host = LOOPBACK_HOST) => ({ host, port: getPort(service) });
-  const { firestore, functions, emulators } = firebaseConfig;
+  const { firestore, functions, emulators } = projectConfig;
   const config = {
     functions: { source: "functions", runtime: functions.runtime },
     firestore,

@@ -26,8 +26,9 @@ function createExpoCommand(name: string, args: string[]): Command {
 }
 
 /** Starts Metro for the dev entry point, and resolves when it accepts requests. */
-export function startExpo(): Promise<void> {
-  const command = createExpoCommand("Expo", ["start", "dev", "--port", String(getPort("app"))]);
+export function startExpo(isLan: boolean): Promise<void> {
+  const options = ["--port", String(getPort("app")), "--host", isLan ? "lan" : "localhost"];
+  const command = createExpoCommand("Expo", ["start", "dev", ...options]);
   return new Promise((resolve) => {
     startServerProcess(command, (line) => {
       if (line.includes(READY_MESSAGE)) resolve();

@@ -14,7 +14,7 @@ function createDirectory(...segments: string[]): string {
 
 /**
  * Creates a directory for generated files, private to this environment's ports. It is inside the
- * checkout so that node_modules resolves, and has no leading dot because the emulator ignores those.
+ * checkout so that node_modules resolves, and is not hidden, or the emulator would not watch it.
  */
 export function createOutputDirectory(name: string): string {
   return createDirectory(ROOT_DIRECTORY, "dev/dist", String(getPort("app")), name);
@@ -22,7 +22,7 @@ export function createOutputDirectory(name: string): string {
 
 /**
  * Returns variables that give a child process a temporary directory private to this environment's
- * ports. Metro's cache holds inlined EXPO_PUBLIC_ values, and the Firebase CLI records its hub there.
+ * ports. It holds Metro's cache, with inlined EXPO_PUBLIC_ values, and the emulator hub's address.
  */
 export function createTempDirectoryVariables(): Record<string, string> {
   const directory = createDirectory(tmpdir(), `crispling-${getPort("app")}`);

@@ -69,6 +69,8 @@ async function createRetiredUser(backend) {
 let backend;
 
 beforeEach(async () => {
+  // A failed request leaves the SDK's timeout pending, and a real timer would keep Jest running.
+  jest.useFakeTimers({ advanceTimers: true });
   storedValues.clear();
   requestedUrls = [];
   connectNetwork();
@@ -113,7 +115,6 @@ describe("a call", () => {
   test.each(["accounts:signUp", "syncEntitlement"])(
     "times out at 20 s if %s hangs",
     async (urlPart) => {
-      jest.useFakeTimers({ advanceTimers: true });
       const heldRequest = holdRequest(urlPart);
       const failure = backend.syncEntitlement().catch((error) => error);
       await heldRequest;
@@ -202,7 +203,7 @@ describe("a retired identity", () => {
     [
       "after its token has expired",
       async () => {
-        jest.useFakeTimers({ advanceTimers: true, now: Date.now() + 2 * 3_600_000 });
+        jest.setSystemTime(Date.now() + 2 * 3_600_000);
         return backend;
       },
     ],

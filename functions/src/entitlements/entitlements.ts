@@ -39,7 +39,7 @@ async function lookUpRecord(context: CallContext): Promise<EntitlementRecord | u
   }
 }
 
-/** Stores and returns the lookup's answer. Without one, the stored record holds until it expires. */
+/** Stores and returns the lookup's answer. Without one, the stored record holds until expiry. */
 export async function refreshEntitlement(context: CallContext): Promise<Entitlement> {
   // The lookup runs inside the update, so that a slow answer cannot overwrite a newer one.
   const record = await updateUserDocument<EntitlementRecord>(

@@ -29,7 +29,7 @@ export function setUpMockAi() {
   const mockAi = {
     requests: [],
     respond: respondWithItems([APPLES]),
-    /** Holds the next response. Resolves, when the request arrives, with a function that sends it. */
+    /** Holds the next response. Resolves, on the request, with a function that sends it. */
     holdNextResponse() {
       const { respond } = mockAi;
       return new Promise<() => void>((resolve) => {
