@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from "@/components/settings/SettingsScreen";
+export { Settings as default } from "@/components/settings/Settings";

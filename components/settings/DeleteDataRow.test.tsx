@@ -5,7 +5,7 @@ import { BackendError } from "@/services/backend";
 import { KITCHEN_KEY } from "@/store/storageFormat";
 import { getDateIn } from "@/test/support/builders";
 import { advanceTime, pressControl, typeInField } from "@/test/support/renderApp";
-import { createThumbnails, renderSettings } from "@/test/support/settingsScreen";
+import { createThumbnails, renderSettings } from "@/test/support/renderSettings";
 
 const PENDING_TITLE = "Your old data is still on our server";
 

@@ -2,7 +2,7 @@ import { screen } from "expo-router/testing-library";
 
 import { buildKitchen } from "@/test/support/builders";
 import { pressControl, typeInField } from "@/test/support/renderApp";
-import { renderSettings } from "@/test/support/settingsScreen";
+import { renderSettings } from "@/test/support/renderSettings";
 
 async function typeAvoidedFood(text) {
   await pressControl(/^Foods to avoid/);

@@ -25,8 +25,8 @@ const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     section: { gap: spacing.sm },
     title: { marginTop: spacing.xs },
-    card: { gap: 0, paddingVertical: spacing.xxs },
-    row: { paddingVertical: spacing.xs },
+    card: { gap: 0, paddingVertical: 0 },
+    row: { paddingVertical: spacing.sm },
     divider: { borderTopWidth: 1, borderTopColor: colors.border },
   }),
 );

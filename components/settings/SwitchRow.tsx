@@ -5,7 +5,6 @@ import type { IconName } from "@/components/ui/Icon";
 import { MenuRow } from "@/components/ui/MenuRow";
 import { Row } from "@/components/ui/Row";
 import { useColors } from "@/context/ColorsContext";
-import { spacing } from "@/styles/metrics";
 
 interface SwitchRowProps {
   icon: IconName;
@@ -55,6 +54,6 @@ export function SwitchRow({ icon, label, description, isOn, onChange }: SwitchRo
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1, paddingVertical: spacing.xs },
+  label: { flex: 1 },
   switch: { alignSelf: "center" },
 });

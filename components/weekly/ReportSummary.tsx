@@ -12,7 +12,7 @@ export function ReportSummary({ report, isPro }: { report: WeekReport; isPro: bo
     return (
       <Card>
         <AppText>
-          See every rescued and wasted item, with totals by category and a spreadsheet to keep.
+          Every rescued and wasted item, totals by category, and a spreadsheet to keep.
         </AppText>
         <Button
           label="Unlock with Crispling Pro"

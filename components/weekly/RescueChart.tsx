@@ -54,7 +54,7 @@ function Bar({ fraction }: { fraction: number }) {
   const colors = useColors();
   const height = Math.max(MIN_BAR_HEIGHT, fraction * TRACK_HEIGHT);
   return (
-    <Svg width={BAR_WIDTH} height={TRACK_HEIGHT}>
+    <Svg aria-hidden width={BAR_WIDTH} height={TRACK_HEIGHT}>
       <Rect width={BAR_WIDTH} height={TRACK_HEIGHT} rx={radii.sm} fill={colors.surfaceMuted} />
       {fraction > 0 && (
         <Rect

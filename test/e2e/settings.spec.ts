@@ -30,6 +30,12 @@ async function openUsedKitchen(page) {
   return waitForAnonId(page);
 }
 
+/** Leaves a thumbnail on the phone and a usage record on the server. */
+async function saveScan(page) {
+  await scanFridge(page);
+  await getButton(page, "Save to pantry").click();
+}
+
 async function deleteMyData(page) {
   await openFromMenu(page, "Settings");
   await getButton(page, "Delete my data").click();
@@ -76,8 +82,7 @@ test("acceptance 11: Delete my data returns to the empty Home with a new anonId"
   page,
 }) => {
   const oldUid = await openUsedKitchen(page);
-  await scanFridge(page);
-  await getButton(page, "Save to pantry").click();
+  await saveScan(page);
   expect((await getServerData(oldUid)).collections).toContain("usage");
 
   await deleteMyData(page);
@@ -89,8 +94,7 @@ test("an offline deletion wipes the phone, survives a restart and finishes at an
   page,
 }) => {
   const oldUid = await openUsedKitchen(page);
-  await scanFridge(page);
-  await getButton(page, "Save to pantry").click();
+  await saveScan(page);
   await page.route(isBackendUrl, (route) => route.abort("internetdisconnected"));
 
   await deleteMyData(page);

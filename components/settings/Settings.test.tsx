@@ -5,15 +5,16 @@ import { Platform } from "react-native";
 import { CALL_TIMEOUT_MS } from "@/domain/limits";
 import { buildItem, buildKitchen } from "@/test/support/builders";
 import { advanceTime, pressControl, typeInField } from "@/test/support/renderApp";
-import { createThumbnails, renderSettings } from "@/test/support/settingsScreen";
+import { createThumbnails, renderSettings } from "@/test/support/renderSettings";
 
 jest.mock("expo-linking", () => ({
   ...jest.requireActual("expo-linking"),
   openURL: jest.fn(async () => true),
 }));
 
+/** Queries by label, because the testing library gives Android's native switch no role. */
 async function setSwitch(name, isOn) {
-  fireEvent(screen.getByRole("switch", { name }), "valueChange", isOn);
+  fireEvent(screen.getByLabelText(name), "valueChange", isOn);
   await advanceTime(0);
 }
 
@@ -58,7 +59,8 @@ describe("thumbnails", () => {
 
     await setSwitch("Store thumbnails", false);
 
-    expect(screen.getByRole("switch", { name: "Store thumbnails" })).toBeChecked();
+    const valueProp = Platform.select({ ios: "value", android: "on" });
+    expect(screen.getByLabelText("Store thumbnails")).toHaveProp(valueProp, true);
   });
 
   test("nothing is deleted while they stay on", async () => {

@@ -11,7 +11,7 @@ import { PrivacySection } from "./PrivacySection";
 import { SettingsSection } from "./SettingsSection";
 import { SubscriptionRow } from "./SubscriptionRow";
 
-export function SettingsScreen() {
+export function Settings() {
   const { pendingDeletion, deleteRemoteData } = usePendingDeletion();
 
   return (
