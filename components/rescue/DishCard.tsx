@@ -87,6 +87,7 @@ const useStyles = createStylesHook((colors) =>
     },
     top: {
       flexDirection: "row",
+      flexWrap: "wrap",
       alignItems: "flex-start",
       justifyContent: "space-between",
       gap: spacing.md,

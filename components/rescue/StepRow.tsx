@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { createStylesHook } from "@/context/ColorsContext";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { radii, sizes, spacing } from "@/styles/metrics";
 
 interface StepRowProps {
@@ -14,8 +15,9 @@ interface StepRowProps {
 
 export function StepRow({ number, text, variant, isDone }: StepRowProps) {
   const styles = useStyles();
+  const isInline = !useHasLargeText();
   return (
-    <View style={styles.row}>
+    <View style={[styles.step, isInline && styles.inline]}>
       <View style={[styles.marker, isDone && styles.doneMarker]}>
         {isDone ? (
           <Icon name="checkmark" color="onSuccess" />
@@ -28,7 +30,7 @@ export function StepRow({ number, text, variant, isDone }: StepRowProps) {
       <AppText
         variant={variant}
         color={isDone ? "textSecondary" : "text"}
-        style={[styles.text, isDone && styles.doneText]}
+        style={[isInline && styles.inlineText, isDone && styles.doneText]}
       >
         {text}
       </AppText>
@@ -38,7 +40,8 @@ export function StepRow({ number, text, variant, isDone }: StepRowProps) {
 
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
-    row: { flexDirection: "row", gap: spacing.md },
+    step: { columnGap: spacing.md, rowGap: spacing.xs },
+    inline: { flexDirection: "row" },
     marker: {
       width: sizes.stepMarker,
       height: sizes.stepMarker,
@@ -49,7 +52,7 @@ const useStyles = createStylesHook((colors) =>
       borderColor: colors.primary,
     },
     doneMarker: { borderColor: colors.success, backgroundColor: colors.success },
-    text: { flex: 1, paddingTop: spacing.xxs },
+    inlineText: { flex: 1, paddingTop: spacing.xxs },
     doneText: { textDecorationLine: "line-through" },
   }),
 );
