@@ -13,7 +13,9 @@ export function goBack(): void {
 
 /** Closes every stacked screen and shows a drawer screen. */
 export function returnToScreen(path: "/" | "/pantry" | "/plans" | "/freezer"): void {
-  if (router.canDismiss()) router.dismissAll();
+  // `canDismiss` is false straight after a deep link, so it cannot select between these calls.
+  // The first has no effect on a drawer screen, and the second has none after the first.
+  router.dismissTo(path);
   router.navigate(path);
 }
 
