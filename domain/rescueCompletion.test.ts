@@ -72,6 +72,15 @@ test("an ingredient marked as not used is unchanged", () => {
   ).toEqual([mince]);
 });
 
+test("the history omits a kept ingredient that was not used", () => {
+  const result = cookItems(kitchen, [spinach], {
+    keptItems: [mince],
+    amountsUsed: { [mince.id]: "none" },
+  });
+
+  expect(result.journal.at(-1).rescue.keptIds).toEqual([]);
+});
+
 test("a rescued item cannot be reopened", () => {
   const result = cookItems(kitchen, [spinach]);
 
@@ -90,6 +99,12 @@ describe("using half of an item", () => {
   test("leaves the other half, with the same date", () => {
     expect(halvedKitchen.items).toMatchObject([
       { name: "Spinach", quantity: "½ of 1 bag", estValue: 1.5, expiresOn: spinach.expiresOn },
+    ]);
+  });
+
+  test("records the half in the history", () => {
+    expect(halvedKitchen.journal.at(-1).rescue.ingredients).toMatchObject([
+      { quantity: "½ of 1 bag" },
     ]);
   });
 

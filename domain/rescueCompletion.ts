@@ -5,7 +5,7 @@ import { MAX_QUANTITY_LENGTH } from "./limits";
 import { feed } from "./mascot";
 import type { FoodItem, Kitchen, Plan, Rescue } from "./model";
 import { fromCents, sumMoney, toCents } from "./money";
-import { createItemEntry } from "./pantry";
+import { createItemEntry, toItemSummary } from "./pantry";
 import { findOpenRescue, getIngredientState, removeOpenRescue } from "./rescues";
 
 const HALF_PREFIX = "½ of ";
@@ -54,6 +54,10 @@ export function completeRescue(
   const doneRescue: Rescue = {
     ...rescue,
     itemIds: rescuedItems.map((item) => item.id),
+    keptIds: rescue.keptIds.filter((id) => completion.amountsUsed[id] !== "none"),
+    ingredients: rescue.ingredients.map((ingredient) =>
+      toItemSummary(rescuedItems.find(({ id }) => id === ingredient.id) ?? ingredient),
+    ),
     doneAt: moment.now,
     valueSaved: sumMoney(rescuedItems.map((item) => item.estValue)),
   };

@@ -1,11 +1,13 @@
-import type { LocalDate } from "./dates";
+import { addDaysToDate, type LocalDate } from "./dates";
 import { isAllowedByPreferences } from "./foods";
 import { isPastDate } from "./freshness";
-import type { FoodItem, ItemStatus, Kitchen, Rescue } from "./model";
+import type { FoodItem, ItemStatus, Kitchen, Rescue, RescueType } from "./model";
 import { findItem, findItemEntry } from "./pantry";
 import { toPantryEntry, type PantryEntry } from "./wire";
 
 const MAX_OPEN_RESCUES = 20;
+const RECENT_DISH_DAYS = 6;
+const MAX_RECENT_TITLES = 10;
 
 /** "missing" is an item that has left the pantry and whose history entry is archived. */
 export type IngredientState = ItemStatus | "past-date" | "missing";
@@ -32,6 +34,17 @@ export function removeOpenRescue(kitchen: Kitchen, rescueId: string): Kitchen {
 export function storeOpenRescue(kitchen: Kitchen, rescue: Rescue): Kitchen {
   const { openRescues } = removeOpenRescue(kitchen, rescue.id);
   return { ...kitchen, openRescues: [...openRescues, rescue].slice(-MAX_OPEN_RESCUES) };
+}
+
+/** Returns the titles of the dishes of `type` that were cooked in the past week. */
+export function listRecentTitles(kitchen: Kitchen, type: RescueType, today: LocalDate): string[] {
+  if (type === "freeze") return [];
+  const firstDate = addDaysToDate(today, -RECENT_DISH_DAYS);
+  return kitchen.journal
+    .filter((entry) => entry.kind === "rescue")
+    .filter(({ date, rescue }) => date >= firstDate && rescue.type === type)
+    .map(({ rescue }) => rescue.title)
+    .slice(-MAX_RECENT_TITLES);
 }
 
 /** Whether every ingredient of `rescue` is still active, in date, and requested or allowed by the diet. */

@@ -23,6 +23,12 @@ async function pickPackDate(date) {
   }
 }
 
+test("says how much is left after dishes have taken some", async () => {
+  await renderItem({ portions: 3 });
+
+  expect(screen.getByText("About 3 portions left")).toBeVisible();
+});
+
 test("says where the date came from", async () => {
   await renderItem({ dateSource: "safety-limit" });
 

@@ -17,8 +17,10 @@ import { Row } from "@/components/ui/Row";
 import { getItemEmoji, getStorageWarning } from "@/domain/foods";
 import { isPastDate } from "@/domain/freshness";
 import { CATEGORY_LABELS, LOCATION_LABELS } from "@/domain/labels";
+import { formatCount } from "@/domain/text";
 import { useItemDetail } from "@/hooks/pantry/useItemDetail";
 import { useToday } from "@/hooks/useClock";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 import { sizes, spacing } from "@/styles/metrics";
 
@@ -31,6 +33,7 @@ export function ItemDetail() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const today = useToday();
   const formatAmount = useMoneyFormat();
+  const hasLargeText = useHasLargeText();
   const { item, saveFields, closeAndLeave } = useItemDetail(id);
   const [isEditing, setIsEditing] = useState(false);
 
@@ -74,10 +77,15 @@ export function ItemDetail() {
       }
     >
       <Row style={styles.summary}>
-        <Emoji symbol={getItemEmoji(item)} size={sizes.touchTarget} />
+        {!hasLargeText && <Emoji symbol={getItemEmoji(item)} size={sizes.touchTarget} />}
         <View style={styles.summaryText}>
           <Heading variant="title">{item.name}</Heading>
           <AppText color="textSecondary">{facts.filter(Boolean).join(" · ")}</AppText>
+          {item.portions !== undefined && (
+            <AppText variant="captionBold" color="textSecondary">
+              About {formatCount(Math.ceil(item.portions), "portion")} left
+            </AppText>
+          )}
         </View>
       </Row>
       {isExpired && (

@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from "expo-router/testing-library";
 
 import { BackendError } from "@/services/backend";
-import { buildItem, buildKitchen, buildRescue } from "@/test/support/builders";
+import { buildItem, buildKitchen, buildRescue, getDateIn } from "@/test/support/builders";
 import { advanceTime, pressControl, renderApp } from "@/test/support/renderApp";
 
 const spinach = buildItem("Spinach", { daysLeft: 1, estValue: 3 });
@@ -11,6 +11,10 @@ const expiredMilk = buildItem("Milk", { daysLeft: -1 });
 const items = [spinach, chicken, lettuce, expiredMilk];
 
 const buildResponse = (title) => buildRescue([spinach], { title });
+
+function buildSaagEntry(daysAgo) {
+  return { kind: "rescue", date: getDateIn(-daysAgo), rescue: buildResponse("Saag") };
+}
 
 describe("generating a rescue", () => {
   async function renderRequest(
@@ -75,6 +79,31 @@ describe("generating a rescue", () => {
     await renderRequest("itemId=spinach", { generateRescue });
 
     expect(screen.getByText("Combo")).toBeVisible();
+  });
+
+  test.each([
+    [1, ["Saag"]],
+    [7, []],
+  ])("with Saag cooked %i day(s) ago, avoids %j", async (daysAgo, avoidTitles) => {
+    const generateRescue = await renderRequest("itemId=spinach", {
+      kitchen: { journal: [buildSaagEntry(daysAgo)] },
+    });
+
+    expect(generateRescue.mock.calls).toMatchObject([[{ avoidTitles }]]);
+  });
+
+  test("repeats a recent dish when there is no other", async () => {
+    const generateRescue = jest
+      .fn()
+      .mockRejectedValueOnce(new BackendError("no-rescue"))
+      .mockResolvedValue(buildResponse("Saag"));
+
+    await renderRequest("itemId=spinach&type=recipe", {
+      generateRescue,
+      kitchen: { journal: [buildSaagEntry(1)] },
+    });
+
+    expect(screen.getByRole("heading", { name: "Saag" })).toBeVisible();
   });
 
   test.each([
@@ -157,6 +186,16 @@ describe("completing a rescue", () => {
     expect((await readKitchen()).items).toContainEqual(
       expect.objectContaining({ name: "Spinach", estValue: 1.5 }),
     );
+  });
+
+  test("a rescue with every ingredient marked None earns nothing", async () => {
+    const { readKitchen } = await renderStoredRescue([spinach]);
+
+    await pressControl("None", "radio");
+    await pressControl("I did it");
+
+    expect(screen.getByText(/Mark what you used/)).toBeVisible();
+    expect((await readKitchen()).mascot.feedPoints).toBe(0);
   });
 
   test("tells the user about an ingredient that has passed its date", async () => {

@@ -16,6 +16,7 @@ import { RETRY_MESSAGES } from "./failureMessages";
 import { useRescueGenerator } from "./useRescueGenerator";
 
 const NO_MORE_IDEAS_MESSAGE = "That's every idea for what you have right now.";
+const NOTHING_USED_MESSAGE = "Every ingredient is set to None. Mark what you used.";
 
 /** State and actions of the Rescue screen, from the first idea to "I did it". */
 export function useCookingSession(initialRescue: Rescue) {
@@ -53,6 +54,10 @@ export function useCookingSession(initialRescue: Rescue) {
   });
 
   const [finishRescue, isFinishing] = useAsyncAction(async () => {
+    if (rescue.ingredients.every(({ id }) => amountsUsed[id] === "none")) {
+      showToast({ message: NOTHING_USED_MESSAGE });
+      return;
+    }
     const completion = { rescueId: rescue.id, amountsUsed, createId: randomUUID };
     const change = await updateKitchen((kitchen, moment) =>
       completeRescue(kitchen, completion, moment),

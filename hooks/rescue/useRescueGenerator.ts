@@ -3,7 +3,7 @@ import { useServices } from "@/context/ServicesContext";
 import { toLocalDate } from "@/domain/dates";
 import type { Rescue, RescueType } from "@/domain/model";
 import { toItemSummary } from "@/domain/pantry";
-import { listCookableEntries, storeOpenRescue } from "@/domain/rescues";
+import { listCookableEntries, listRecentTitles, storeOpenRescue } from "@/domain/rescues";
 import { getBackendFailure } from "@/services/backend";
 
 import { useAiConsent } from "../useAiConsent";
@@ -23,6 +23,11 @@ interface GenerationRequest {
   avoidTitles: string[];
 }
 
+interface Attempt {
+  type: RescueType;
+  avoidTitles: string[];
+}
+
 /** Returns a function that requests a rescue from the server and stores it as an open rescue. */
 export function useRescueGenerator(): (request: GenerationRequest) => Promise<GenerationResult> {
   const { backend, connectivity } = useServices();
@@ -31,8 +36,8 @@ export function useRescueGenerator(): (request: GenerationRequest) => Promise<Ge
   const updateKitchen = useKitchenUpdate();
 
   async function requestRescue(
-    { rescueId, itemIds, avoidTitles }: GenerationRequest,
-    type: RescueType,
+    { rescueId, itemIds }: GenerationRequest,
+    { type, avoidTitles }: Attempt,
   ): Promise<Rescue> {
     const { kitchen } = store.getState();
     const today = toLocalDate(new Date());
@@ -62,11 +67,22 @@ export function useRescueGenerator(): (request: GenerationRequest) => Promise<Ge
     };
   }
 
+  /** A recently cooked dish is accepted only when there is no other dish of its type. */
+  function listAttempts({ types, avoidTitles }: GenerationRequest): Attempt[] {
+    const { kitchen } = store.getState();
+    return types.flatMap((type) => {
+      const recentTitles = listRecentTitles(kitchen, type, toLocalDate(new Date()));
+      const fallback = { type, avoidTitles };
+      if (recentTitles.length === 0) return fallback;
+      return [{ type, avoidTitles: [...recentTitles, ...avoidTitles] }, fallback];
+    });
+  }
+
   return async function generateRescue(request) {
     if (await connectivity.isOffline()) return { failure: "offline" };
-    for (const type of request.types) {
+    for (const attempt of listAttempts(request)) {
       try {
-        const rescue = await requestRescue(request, type);
+        const rescue = await requestRescue(request, attempt);
         const change = await updateKitchen((kitchen) => storeOpenRescue(kitchen, rescue));
         return change ? { rescue } : { failure: "not-saved" };
       } catch (error) {
