@@ -22,7 +22,7 @@ const NOTICES: Record<CheckoutFailure, ComponentProps<typeof Notice>> = {
   unconfirmed: {
     tone: "error",
     title: "Couldn't confirm your purchase yet",
-    message: "Check your connection and try again.",
+    message: "Check your connection, or try again in a moment.",
   },
 };
 

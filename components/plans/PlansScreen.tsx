@@ -56,7 +56,7 @@ export function PlansScreen() {
 
   return (
     <Screen header={<DrawerHeader />} footer={footer}>
-      <SegmentedControl
+      <SegmentedControl<PlanKind>
         label="Kind of plan"
         segments={TABS}
         selectedValue={kind}

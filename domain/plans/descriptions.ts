@@ -1,5 +1,5 @@
 /** Sentences about a plan. None has a verb that must agree with an item's name. */
-import { countDaysBetween, formatLocalDate, type LocalDate } from "../dates";
+import { formatLocalDate, type LocalDate } from "../dates";
 import { sortByExpiry } from "../freshness";
 import type { Plan, PurchaseSuggestion } from "../model";
 import { formatCount, formatList, toMidSentenceCase } from "../text";

@@ -1,5 +1,5 @@
 /** Runs the phone's plan rules against the real planner, over several simulated days. */
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { createRandomPantry } from "@/dev/samples/pantries";
 import { createPlan } from "@/functions/src/planner/createPlan";

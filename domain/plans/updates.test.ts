@@ -43,6 +43,14 @@ test("a dinner cooked while the request was in flight stays cooked", () => {
   expect(getFirstDay(kitchen)).toMatchObject({ rescueTitle: "Beef bowls", status: "cooked" });
 });
 
+test("a late answer does not replace the answer to a later request", () => {
+  const requestKitchen = buildPlannedKitchen();
+  const requestedAt = new Date(Date.now() - 1000).toISOString();
+  const kitchen = storeResponse(requestKitchen, OTHER_WEEK);
+
+  expect(storeResponse(kitchen, SAME_WEEK, { requestKitchen, requestedAt })).toBe(kitchen);
+});
+
 test("a cooked dinner cannot be pinned", () => {
   const kitchen = setDinnerPinned(cookDinner(buildPlannedKitchen(), 0), getDateIn(0), true);
 

@@ -17,6 +17,7 @@ interface PlanResult extends PlanJob {
 
 /** Replaces the plan with the planner's answer. A night cooked in the meantime stays cooked. */
 export function storePlan(kitchen: Kitchen, result: PlanResult): Kitchen {
+  if (isSuperseded(kitchen, result)) return kitchen;
   const { kind, change, today, response, requestKitchen, createId } = result;
   const previousPlan = getCurrentPlan(kitchen, kind, today);
   const stock = createStock(requestKitchen);
@@ -71,6 +72,16 @@ export function setDinnerPinned(kitchen: Kitchen, date: LocalDate, isPinned: boo
     return isTarget ? { ...day, status: isPinned ? "pinned" : "planned" } : day;
   });
   return replacePlan(kitchen, { ...plan, days });
+}
+
+/** True when the answer to a later request was stored while this one was in flight. */
+function isSuperseded(
+  kitchen: Kitchen,
+  { kind, requestKitchen, requestedAt }: PlanResult,
+): boolean {
+  const plan = kitchen.plans[kind];
+  if (!plan?.plannedAt || plan.id === requestKitchen.plans[kind]?.id) return false;
+  return plan.plannedAt > requestedAt;
 }
 
 /** Also removes the open rescues of dishes that `plan` no longer has, which Home would offer. */

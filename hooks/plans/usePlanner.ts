@@ -60,7 +60,7 @@ export function usePlanner(): Planner {
   function announceChange({ kind, change, today }: PlanJob, saved: KitchenChange) {
     const before = getCurrentPlan(saved.before, kind, today);
     const after = saved.after.plans[kind];
-    if (!before || !after) return;
+    if (!before || !after || before === after) return;
     showToast({
       message: describeChange(change, before, after),
       action: {

@@ -6,7 +6,7 @@ export const PRO_ENTITLEMENT = {
   inTrial: true,
 };
 
-export const BILLING_PLANS = [
+const BILLING_PLANS = [
   { id: "yearly", title: "Yearly", priceLabel: "$29.99", period: "year", trialDays: 7 },
   { id: "monthly", title: "Monthly", priceLabel: "$3.99", period: "month", trialDays: 0 },
 ];
