@@ -9,6 +9,9 @@ export const fontFamilies = {
 /** Font scale limit for headers, badges and other text that cannot wrap. */
 export const MAX_CHROME_FONT_SCALE = 1.3;
 
+const MAX_FONT_SCALE = 2;
+const MAX_SCALED_FONT_SIZE = 36;
+
 export const textVariants = {
   display: { fontFamily: fontFamilies.heavy, fontSize: 44, lineHeight: 54 },
   hero: { fontFamily: fontFamilies.heavy, fontSize: 28, lineHeight: 36 },
@@ -31,3 +34,9 @@ export const textVariants = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textVariants;
+
+/** Body text may double. Headings grow less, as they do in both systems' own type scales. */
+export function getMaxFontScale(variant: TextVariant): number {
+  const scale = MAX_SCALED_FONT_SIZE / textVariants[variant].fontSize;
+  return Math.max(MAX_CHROME_FONT_SCALE, Math.min(MAX_FONT_SCALE, scale));
+}

@@ -6,6 +6,7 @@ import { ChipGroup } from "@/components/ui/ChipGroup";
 import { CATEGORY_LABELS, LOCATION_LABELS } from "@/domain/labels";
 import { CATEGORIES, LOCATIONS } from "@/domain/model";
 import type { ItemForm } from "@/hooks/pantry/useItemForm";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { spacing } from "@/styles/metrics";
 
 import { DaysLeftField } from "./DaysLeftField";
@@ -14,6 +15,7 @@ import { NameField } from "./NameField";
 
 export function ItemFormFields({ form, isNewItem }: { form: ItemForm; isNewItem: boolean }) {
   const { control } = form;
+  const hasLargeText = useHasLargeText();
   const category = useController({ control, name: "category" }).field.value;
   const location = useController({ control, name: "location" }).field.value;
 
@@ -21,13 +23,13 @@ export function ItemFormFields({ form, isNewItem }: { form: ItemForm; isNewItem:
     <>
       <NameField form={form} isNewItem={isNewItem} />
       <DaysLeftField form={form} />
-      <View style={styles.columns}>
+      <View style={[styles.pair, !hasLargeText && styles.columns]}>
         <FormTextField
           control={control}
           name="quantity"
           label="Quantity"
           placeholder="1 bag"
-          style={styles.column}
+          style={!hasLargeText && styles.column}
         />
         <FormTextField
           control={control}
@@ -35,7 +37,7 @@ export function ItemFormFields({ form, isNewItem }: { form: ItemForm; isNewItem:
           label={`Value (${form.currency})`}
           placeholder="0"
           inputMode="decimal"
-          style={styles.column}
+          style={!hasLargeText && styles.column}
         />
       </View>
       <View style={styles.group}>
@@ -68,7 +70,8 @@ export function ItemFormFields({ form, isNewItem }: { form: ItemForm; isNewItem:
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: "row", gap: spacing.md },
+  pair: { gap: spacing.md },
+  columns: { flexDirection: "row" },
   column: { flex: 1 },
   group: { gap: spacing.xs },
 });

@@ -8,6 +8,7 @@ import { createStylesHook, useColors } from "@/context/ColorsContext";
 import { getItemEmoji } from "@/domain/foods";
 import { formatDaysLeft, getUrgency } from "@/domain/freshness";
 import type { FoodItem } from "@/domain/model";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { radii, shadows, sizes, spacing } from "@/styles/metrics";
 
 import { CountdownBadge } from "./CountdownBadge";
@@ -28,16 +29,17 @@ interface FoodCardProps {
 /** The striped card of one food. */
 export function FoodCard({ item, daysLeft, details, actions, children, onPress }: FoodCardProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const stripeColor = useColors()[URGENCY_COLORS[getUrgency(daysLeft)].fill];
   const facts = details.filter((detail) => detail !== "");
 
   return (
     <View style={[styles.card, { borderLeftColor: stripeColor }]}>
-      <View style={styles.row}>
+      <View style={hasLargeText ? styles.column : styles.row}>
         <Touchable
           aria-label={[item.name, formatDaysLeft(daysLeft), ...facts].join(", ")}
           onPress={() => onPress()}
-          style={styles.main}
+          style={[styles.main, !hasLargeText && styles.fill]}
         >
           <Emoji symbol={getItemEmoji(item)} size={sizes.iconLarge} />
           <View style={styles.text}>
@@ -66,8 +68,9 @@ const useStyles = createStylesHook((colors) =>
       boxShadow: shadows.card,
     },
     row: { flexDirection: "row", alignItems: "center", paddingRight: spacing.xs },
+    column: { padding: spacing.xs, paddingRight: 0 },
+    fill: { flex: 1 },
     main: {
-      flex: 1,
       flexDirection: "row",
       alignItems: "center",
       gap: spacing.sm,

@@ -2,9 +2,7 @@ import { StyleSheet, Text, type TextProps } from "react-native";
 
 import { useColors } from "@/context/ColorsContext";
 import type { Colors } from "@/styles/colors";
-import { textVariants, type TextVariant } from "@/styles/typography";
-
-const MAX_FONT_SCALE = 2;
+import { getMaxFontScale, textVariants, type TextVariant } from "@/styles/typography";
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -22,7 +20,7 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[styles[variant], { color: colors[color] }, isCentered && styles.centered, style]}
       {...props}
     />

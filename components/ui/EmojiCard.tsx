@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import type { Colors } from "@/styles/colors";
 import { radii, sizes, spacing } from "@/styles/metrics";
 import { MAX_CHROME_FONT_SCALE } from "@/styles/typography";
@@ -28,11 +29,12 @@ export function EmojiCard({
   accessoryColor,
   onPress,
 }: EmojiCardProps) {
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable aria-label={`${title}, ${caption}, ${accessory}`} onPress={() => onPress()}>
-      <Card style={styles.card}>
+      <Card style={[styles.card, !hasLargeText && styles.row]}>
         <Emoji symbol={emoji} size={sizes.iconLarge} />
-        <View style={styles.text}>
+        <View style={!hasLargeText && styles.text}>
           <AppText variant="bodyBold">{title}</AppText>
           <AppText variant="caption" color="textSecondary">
             {caption}
@@ -51,11 +53,7 @@ export function EmojiCard({
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: "row",
-    alignItems: "center",
-    padding: spacing.md,
-    borderRadius: radii.card,
-  },
+  card: { padding: spacing.md, borderRadius: radii.card },
+  row: { flexDirection: "row", alignItems: "center" },
   text: { flex: 1 },
 });

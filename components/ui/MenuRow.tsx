@@ -43,6 +43,12 @@ export function MenuRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.md, minHeight: sizes.button },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: sizes.button,
+    paddingVertical: spacing.xs,
+  },
   text: { flex: 1 },
 });
