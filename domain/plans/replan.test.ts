@@ -91,7 +91,11 @@ test("moving a dinner to today exchanges the two dates", async () => {
     date: getDateIn(2),
   });
 
-  expect(request.pinned.map(({ date }) => date)).toEqual([2, 1, 0].map(getDateIn));
+  expect(Object.fromEntries(request.pinned.map((day) => [day.rescueTitle, day.date]))).toEqual({
+    "Egg fried rice": getDateIn(0),
+    "Spinach omelette": getDateIn(1),
+    "Beef bowls": getDateIn(2),
+  });
 });
 
 test("a dinner whose food won't last until its night can be moved to today", async () => {
