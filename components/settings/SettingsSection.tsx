@@ -26,7 +26,7 @@ const useStyles = createStylesHook((colors) =>
     section: { gap: spacing.sm },
     title: { marginTop: spacing.xs },
     card: { gap: 0, paddingVertical: 0 },
-    row: { paddingVertical: spacing.sm },
+    row: { paddingVertical: spacing.xs },
     divider: { borderTopWidth: 1, borderTopColor: colors.border },
   }),
 );

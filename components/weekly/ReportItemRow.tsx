@@ -8,6 +8,7 @@ import { useColors } from "@/context/ColorsContext";
 import { formatLocalDate } from "@/domain/dates";
 import { getItemEmoji } from "@/domain/foods";
 import { OUTCOME_LABELS, type ReportRow } from "@/domain/weekReport";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 import { radii, sizes, spacing } from "@/styles/metrics";
 
@@ -15,6 +16,7 @@ import { OUTCOME_STYLES } from "./outcomeStyles";
 
 export const ReportItemRow = memo(function ReportItemRow({ row }: { row: ReportRow }) {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const formatAmount = useMoneyFormat();
   const { date, outcome, item, rescueTitle } = row;
   const { iconColor: outcomeColor } = OUTCOME_STYLES[outcome];
@@ -31,13 +33,18 @@ export const ReportItemRow = memo(function ReportItemRow({ row }: { row: ReportR
       <Emoji symbol={getItemEmoji(item)} size={sizes.iconLarge} />
       <View style={styles.text}>
         <View style={styles.line}>
-          <AppText variant="bodyBold" style={styles.name}>
+          <AppText variant="bodyBold" style={styles.wrappingText}>
             {item.name}
           </AppText>
           <AppText variant="bodyBold">{amountText}</AppText>
         </View>
         <View style={styles.line}>
-          <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.text}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={hasLargeText ? undefined : 1}
+            style={hasLargeText ? styles.wrappingText : styles.text}
+          >
             {details.filter(Boolean).join(" · ")}
           </AppText>
           <AppText variant="captionBold" color={outcomeColor}>
@@ -68,5 +75,5 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: spacing.sm,
   },
-  name: { flexShrink: 1 },
+  wrappingText: { flexShrink: 1 },
 });

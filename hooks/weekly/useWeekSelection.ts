@@ -1,5 +1,4 @@
-import { useNavigation } from "expo-router";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 
 import { useKitchenState } from "@/context/KitchenContext";
 import {
@@ -22,19 +21,8 @@ export interface WeekSelection {
 }
 
 export function useWeekSelection(today: LocalDate): WeekSelection {
-  const navigation = useNavigation();
   const firstDate = useKitchenState(getFirstDate);
   const [requestedWeeksAgo, setWeeksAgo] = useState(0);
-
-  // Leaving for another drawer screen resets the week. A stacked screen, like the Paywall, does not.
-  useEffect(
-    () =>
-      navigation.addListener("blur", ({ target }) => {
-        const drawerState = navigation.getState();
-        if (drawerState?.routes[drawerState.index]?.key !== target) setWeeksAgo(0);
-      }),
-    [navigation],
-  );
 
   const currentWeekStart = getWeekStart(today);
   const dayCount = countDaysBetween(getWeekStart(firstDate), currentWeekStart);
