@@ -42,7 +42,7 @@ async function archiveJournal(
     shards = [...shards, shard];
     kitchen = { ...kitchen, journal: kitchen.journal.slice(SHARD_ENTRY_COUNT) };
   }
-  return { kitchen, shards };
+  return { ...record, kitchen, shards };
 }
 
 export async function readShards(

@@ -148,6 +148,17 @@ describe("erasing", () => {
     expect([...values.keys()]).toEqual([KITCHEN_KEY, "firebase:authUser"]);
   });
 
+  test("an interrupted erasure is finished at the next launch", async () => {
+    const { storage, values } = await createStorage(archivedKitchen);
+    const { eraseKitchen } = (await loadTestStore(storage)).getState();
+    jest.spyOn(storage, "removeItem").mockRejectedValueOnce(new Error("I/O error"));
+    await expect(eraseKitchen((kitchen) => kitchen)).rejects.toThrow("I/O error");
+
+    await loadTestStore(storage);
+
+    expect([...values.keys()]).toEqual([KITCHEN_KEY]);
+  });
+
   test("drops an update that began before the erasure", async () => {
     const store = await loadTestStore((await createStorage()).storage);
     const { generation, eraseKitchen, updateKitchen } = store.getState();

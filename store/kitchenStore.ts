@@ -56,7 +56,14 @@ export function createKitchenStore(
 ): KitchenStore {
   const enqueueTask = createTaskQueue();
 
-  return createStore<KitchenState>((set, get) => ({
+  async function removeErasedKeys(): Promise<void> {
+    const { erasedKeys } = store.getState();
+    if (!erasedKeys) return;
+    await Promise.all(erasedKeys.map((key) => storage.removeItem(key)));
+    store.setState({ erasedKeys: undefined });
+  }
+
+  const store: KitchenStore = createStore<KitchenState>((set, get) => ({
     status: "loading",
     generation: 0,
     ...PLACEHOLDER_RECORD,
@@ -73,30 +80,30 @@ export function createKitchenStore(
         } catch (error) {
           set({ status: error instanceof StorageFormatError ? error.reason : "read-failed" });
         }
+        // After a failure the keys stay listed, and the next launch retries.
+        await removeErasedKeys().catch(() => undefined);
       }),
 
     updateKitchen: (transform, generation) =>
       enqueueTask(async () => {
-        const { status, kitchen: before, shards } = get();
+        const { status, kitchen: before, shards, erasedKeys } = get();
         if (generation !== get().generation) return null;
         if (status !== "ready") throw new Error(`Cannot update the kitchen: status=${status}`);
         const kitchen = transform(before);
-        if (kitchen !== before) set(await writeKitchenRecord(storage, { kitchen, shards }));
+        if (kitchen !== before)
+          set(await writeKitchenRecord(storage, { kitchen, shards, erasedKeys }));
         return { before, after: get().kitchen };
       }),
 
     eraseKitchen: (prepare) =>
       enqueueTask(async () => {
-        const keys = await storage.getAllKeys();
-        const record = await writeKitchenRecord(storage, {
-          kitchen: prepare(createEmptyKitchen()),
-          shards: [],
-        });
-        set({ ...record, generation: get().generation + 1 });
-        const obsoleteKeys = keys.filter(
+        const erasedKeys = (await storage.getAllKeys()).filter(
           (key) => key.startsWith(KEY_PREFIX) && key !== KITCHEN_KEY,
         );
-        await Promise.all(obsoleteKeys.map((key) => storage.removeItem(key)));
+        const kitchen = prepare(createEmptyKitchen());
+        const record = await writeKitchenRecord(storage, { kitchen, shards: [], erasedKeys });
+        set({ ...record, generation: get().generation + 1 });
+        await removeErasedKeys();
       }),
 
     replaceCorruptKitchen: () =>
@@ -108,4 +115,5 @@ export function createKitchenStore(
         set({ ...(await writeKitchenRecord(storage, { kitchen, shards: [] })), status: "ready" });
       }),
   }));
+  return store;
 }

@@ -17,6 +17,8 @@ export interface KitchenRecord {
   kitchen: Kitchen;
   /** Oldest first. */
   shards: HistoryShard[];
+  /** Keys of erased data that may still be stored, if the erasure was interrupted. */
+  erasedKeys?: string[];
 }
 
 export class StorageFormatError extends Error {
@@ -35,8 +37,8 @@ export function getBackupKey(replacement: Kitchen): string {
   return `${KEY_PREFIX}unreadable:${replacement.device.createdAt}`;
 }
 
-export function serializeKitchenRecord({ kitchen, shards }: KitchenRecord): string {
-  return JSON.stringify({ formatVersion: FORMAT_VERSION, kitchen, shards });
+export function serializeKitchenRecord({ kitchen, shards, erasedKeys }: KitchenRecord): string {
+  return JSON.stringify({ formatVersion: FORMAT_VERSION, kitchen, shards, erasedKeys });
 }
 
 /**
@@ -46,7 +48,7 @@ export function serializeKitchenRecord({ kitchen, shards }: KitchenRecord): stri
 export function parseKitchenRecord(json: string): KitchenRecord {
   const value = parseJson(json);
   if (!isObject(value)) throw new StorageFormatError("corrupt");
-  const { formatVersion, kitchen, shards } = value;
+  const { formatVersion, kitchen, shards, erasedKeys } = value;
   if (typeof formatVersion === "number" && formatVersion > FORMAT_VERSION) {
     throw new StorageFormatError("newer-version");
   }
@@ -57,7 +59,7 @@ export function parseKitchenRecord(json: string): KitchenRecord {
   ) {
     throw new StorageFormatError("corrupt");
   }
-  return { kitchen, shards };
+  return { kitchen, shards, erasedKeys: Array.isArray(erasedKeys) ? erasedKeys : undefined };
 }
 
 export function parseShardEntries(json: string | null): HistoryEntry[] {
