@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { buildKitchen } from "@/test/support/builders";
-import { advanceTime, pressControl } from "@/test/support/renderApp";
+import { advanceTime, pressControl, typeInField } from "@/test/support/renderApp";
 import { createPendingCall, renderScan, THUMBNAIL_BYTES } from "@/test/support/renderScan";
 
 async function scanWithStore({ kitchen, put = jest.fn().mockResolvedValue("key") } = {}) {
@@ -54,7 +54,7 @@ async function turnThumbnailsOff() {
 
 async function eraseData() {
   await pressControl("Delete my data");
-  fireEvent.changeText(screen.getByLabelText(/DELETE/), "DELETE");
+  await typeInField(/DELETE/, "DELETE");
   await pressControl("Delete");
 }
 

@@ -8,7 +8,7 @@ import {
   collectScanRequests,
   pressScanButton,
   scanFridge,
-  takePhoto,
+  submitPhoto,
 } from "./scanSupport";
 import {
   expect,
@@ -67,7 +67,7 @@ test("acceptance 4: a photo of a wall finds no food and uses no scan", async ({ 
   await scanAndSave(page);
   await pressScanButton(page);
 
-  await takePhoto(page, await createWallPhoto());
+  await submitPhoto(page, await createWallPhoto());
 
   await expect(page.getByText("No food found, try a closer photo")).toBeVisible();
   await getButton(page, "Back").click();
@@ -139,7 +139,7 @@ test("the day's scan is not lost when its response misses the deadline", async (
     { times: 1 },
   );
   await pressScanButton(page);
-  await takePhoto(page, await createDetailedPhoto());
+  await submitPhoto(page, await createDetailedPhoto());
   await expect.poll(() => scansLeft).toBe(0);
   await page.clock.fastForward(CALL_TIMEOUT_MS);
   await expect(page.getByText("It took too long")).toBeVisible();

@@ -1,6 +1,6 @@
 import sharp from "sharp";
 
-import { collectScanRequests, takePhoto } from "./scanSupport";
+import { collectScanRequests, submitPhoto } from "./scanSupport";
 import { expect, openApp, test } from "./support";
 
 const EXIF_ROTATE_90_CLOCKWISE = 6;
@@ -14,7 +14,7 @@ function createTwoToneImage(width, height) {
 /** Scans `image` and returns the image that the server receives. */
 async function getUploadedImage(page, image, mimeType) {
   const requests = collectScanRequests(page);
-  await takePhoto(page, await image.toBuffer(), mimeType);
+  await submitPhoto(page, await image.toBuffer(), mimeType);
   await expect.poll(() => requests).toHaveLength(1);
   return sharp(Buffer.from(requests[0].image, "base64"));
 }
@@ -50,7 +50,7 @@ for (const [mimeType, message] of [
   ["text/plain", "That file isn't a picture we can open"],
 ]) {
   test(`an undecodable ${mimeType} file gets a message that names the cause`, async ({ page }) => {
-    await takePhoto(page, Buffer.from("not image data"), mimeType);
+    await submitPhoto(page, Buffer.from("not image data"), mimeType);
 
     await expect(page.getByText(message)).toBeVisible();
   });

@@ -18,7 +18,7 @@ export async function pressScanButton(page) {
 }
 
 /** In a browser, the camera is a file chooser. */
-export async function takePhoto(page, buffer, mimeType = "image/jpeg") {
+export async function submitPhoto(page, buffer, mimeType = "image/jpeg") {
   const chooser = page.waitForEvent("filechooser");
   await getButton(page, "Take photo").click();
   await (await chooser).setFiles({ name: "photo", mimeType, buffer });
@@ -27,6 +27,6 @@ export async function takePhoto(page, buffer, mimeType = "image/jpeg") {
 /** Goes from Home to the list of the stand-in AI's 12 fridge items. */
 export async function scanFridge(page) {
   await pressScanButton(page);
-  await takePhoto(page, await createDetailedPhoto());
+  await submitPhoto(page, await createDetailedPhoto());
   await expect(page.getByRole("heading", { name: "12 items found" })).toBeVisible();
 }

@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from "expo-router/testing-library";
 
 import { MAX_PANTRY_ITEMS } from "@/domain/limits";
 import { buildItem, getDateIn } from "@/test/support/builders";
-import { pressControl, renderApp } from "@/test/support/renderApp";
+import { pressControl, renderApp, typeInField } from "@/test/support/renderApp";
 import { buildScannedKitchen } from "@/test/support/scanBuilders";
 
 const KNOWN_SECTION = "Already in your fridge";
@@ -12,7 +12,6 @@ function renderResult(seenNames, items = []) {
 }
 
 const getSection = (title) => within(screen.getByLabelText(title));
-const typeInField = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const buildJars = (count) => Array.from({ length: count }, (_, index) => buildItem(`Jar ${index}`));
 
 test("shows each row's name, days left, quantity, category and value", async () => {
@@ -34,7 +33,7 @@ describe("editing", () => {
     const { readKitchen } = await renderResult(["Milk"]);
     await pressControl(/^Milk, /);
 
-    typeInField("Days left", "6");
+    await typeInField("Days left", "6");
     await pressControl("Save changes");
 
     expect((await readKitchen()).scanDraft.rows).toMatchObject([
@@ -46,7 +45,7 @@ describe("editing", () => {
     const { readKitchen } = await renderResult(["Milk"]);
     await pressControl("Add a missed item");
 
-    typeInField("Name", "Bananas");
+    await typeInField("Name", "Bananas");
     await pressControl("Add item");
 
     expect((await readKitchen()).scanDraft.rows[1]).toMatchObject({
@@ -133,7 +132,7 @@ describe("a rescan", () => {
     const { readKitchen } = await renderResult(["Eggs"], [buildItem("Eggs", { quantity: "12" })]);
     await pressControl(/^Eggs, /);
 
-    typeInField("Quantity", "4");
+    await typeInField("Quantity", "4");
     await pressControl("Save changes");
     await pressControl("Save to pantry");
 
