@@ -11,10 +11,13 @@ import { formatLocalDate, type LocalDate } from "@/domain/dates";
 import { getItemEmoji } from "@/domain/foods";
 import type { ItemSummary } from "@/domain/model";
 import { formatWeekday } from "@/domain/plans/descriptions";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useIsCompact } from "@/hooks/useIsCompact";
 import { dishGradients, type Colors } from "@/styles/colors";
 import { radii, shadows, sizes, spacing } from "@/styles/metrics";
 import { MAX_CHROME_FONT_SCALE } from "@/styles/typography";
+
+import { layout } from "./layout";
 
 const PLATE_SIZE = 42;
 const TILE_WIDTH = 68;
@@ -49,6 +52,8 @@ export function DayCard({
   onPress,
 }: DayCardProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const mainStyle = [styles.main, !hasLargeText && layout.fill];
   const isToday = date === today;
   const label = `${isToday ? "Today" : formatWeekday(date)}: ${title}. ${caption}`;
   const content = (
@@ -67,17 +72,17 @@ export function DayCard({
   );
 
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, !hasLargeText && styles.sideBySide]}>
       {onPress ? (
-        <Touchable aria-label={label} onPress={() => onPress()} style={styles.main}>
+        <Touchable aria-label={label} onPress={() => onPress()} style={mainStyle}>
           {content}
         </Touchable>
       ) : (
-        <View accessible role="group" aria-label={label} style={styles.main}>
+        <View accessible role="group" aria-label={label} style={mainStyle}>
           {content}
         </View>
       )}
-      {action}
+      {action && <View style={hasLargeText && styles.stackedAction}>{action}</View>}
     </View>
   );
 }
@@ -118,14 +123,14 @@ function DayTile({ label, picture }: { label: string; picture: DayPicture }) {
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     card: {
-      flexDirection: "row",
-      alignItems: "center",
       paddingRight: spacing.xs,
       borderRadius: radii.large,
       backgroundColor: colors.surface,
       boxShadow: shadows.card,
     },
-    main: { flex: 1, flexDirection: "row", gap: spacing.md },
+    sideBySide: { flexDirection: "row", alignItems: "center" },
+    stackedAction: { padding: spacing.sm, paddingRight: 0 },
+    main: { flexDirection: "row", gap: spacing.md },
     text: {
       flex: 1,
       justifyContent: "center",

@@ -7,6 +7,7 @@ import { Row } from "@/components/ui/Row";
 import { createStylesHook } from "@/context/ColorsContext";
 import type { Outlook } from "@/domain/plans/outlook";
 import { formatCount } from "@/domain/text";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 import { opacities, radii, spacing } from "@/styles/metrics";
 
@@ -14,6 +15,7 @@ const MIN_SENTENCE_WIDTH = 140;
 
 export function PlanSummary({ outlook }: { outlook: Outlook }) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const formatAmount = useMoneyFormat();
   const { atRiskCount, usedUpCount, partlyUsedCount, valueSaved } = outlook;
   const usedCount = usedUpCount + partlyUsedCount;
@@ -35,7 +37,7 @@ export function PlanSummary({ outlook }: { outlook: Outlook }) {
             {atRiskCount === 1 ? "before it spoils" : "before they spoil"}
           </AppText>
         </AppText>
-        <View style={styles.amount}>
+        <View style={!hasLargeText && styles.amount}>
           <AppText variant="label" color="textSecondary">
             saves
           </AppText>
