@@ -78,6 +78,7 @@ const COMPOUND_RULES: CompoundRule[] = [
   { isModifier: isSweetFlavor, isHead: matchFamilies("yogurt"), resultId: "flavored-yogurt" },
   { isModifier: isSweetFlavor, isHead: matchFamilies("milk"), resultId: "chocolate-milk" },
   { isModifier: isSweetFlavor, isHead: matchFamilies("squash"), resultId: "cordial" },
+  { isModifier: isMeatOrFish, isHead: matchIds("juice"), resultId: "stock" },
   { isModifier: isPlantBase, isHead: matchFamilies("milk"), resultId: "plant-milk" },
   { isModifier: matchRoles("nut"), isHead: matchFamilies("butter"), resultId: "nut-butter" },
   {

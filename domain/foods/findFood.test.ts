@@ -66,7 +66,7 @@ describe("findFood", () => {
     ["Frozen raw prawns", "frozen-shrimp"],
     ["Previously frozen shrimp", "shrimp"],
     ["Veal mince", "ground-meat"],
-  ])("tells forms apart: %j is %s", (name, expected) => {
+  ])("distinguishes forms: %j is %s", (name, expected) => {
     expect(findFood(name)?.id).toBe(expected);
   });
 
@@ -94,7 +94,7 @@ describe("findFood", () => {
     ["celary", "celery"],
     ["creamcheese", "cream-cheese"],
     ["butter milk", "buttermilk"],
-  ])("corrects typing slips: %j is %s", (name, expected) => {
+  ])("corrects typos: %j is %s", (name, expected) => {
     expect(findFood(name)?.id).toBe(expected);
   });
 
@@ -143,10 +143,24 @@ describe("findItemFood", () => {
     ["Rice", "cooked", "cooked-rice"],
     ["Rice", "other", "rice"],
     ["Raw chicken", "cooked", "chicken"],
+    ["Refried beans", "cooked", "refried-beans"],
+    ["Chicken fajita strips", "meat", "chicken"],
+    ["Marinated chicken tikka", "meat", "chicken"],
+    ["Chicken tikka", "cooked", "curry"],
+    ["Mackerel fillets in oil", "fish", "canned-fish"],
+    ["Clam juice", "other", "stock"],
     ["Pepper", "other", "black-pepper"],
     ["Pepper", "produce", "bell-peppers"],
   ])("reads %j in category %s as %s", (name, category, expected) => {
     expect(findItemFood({ name, category })?.id).toBe(expected);
+  });
+
+  it.each([
+    ["Tomatoes", "2 tins", "canned-tomatoes"],
+    ["Salmon", "1 can", "canned-salmon"],
+    ["Tomatoes", "2", "tomatoes"],
+  ])("reads %j with quantity %j as %s", (name, quantity, expected) => {
+    expect(findItemFood({ name, quantity })?.id).toBe(expected);
   });
 });
 

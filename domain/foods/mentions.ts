@@ -13,7 +13,7 @@ const isPreparationWord = createWordTest(`
   roast roasted shredded sliced slices stewed`);
 
 /** In a recipe these words name its own result, a cut or an action, never an ingredient. */
-const isKitchenWord = createWordTest(`
+const isNonIngredientWord = createWordTest(`
   caramel compote condiments dessert dip dough dressing drinks dripping extract fruit icing juice
   loaf marinade meat meatballs patties burgers pop pudding relish rose rub salad sauce seasoning
   seeds skewers kebabs smoothie snacks sole spread sprinkles stuffing sweets vegetables veg veggies
@@ -21,7 +21,7 @@ const isKitchenWord = createWordTest(`
 
 /** Usually a verb; a food only after a determiner or preposition: "serve on toast". */
 const isUsuallyVerb = createWordTest("toast roll wrap mince pickle chip crisps spice date");
-const isNounMarker = createWordTest("the a some each your of on onto with over");
+const isNounMarker = createWordTest("the a some each your favourite favorite of on onto with over");
 
 /** Usually a food; a verb only before its object: "squash the tomatoes". */
 const isSometimesVerb = createWordTest("squash cream ice");
@@ -37,7 +37,7 @@ function isIngredient(food: Food): boolean {
 
 function resolveMention(phrase: Phrase, words: readonly string[]): Food | undefined {
   const { food, text, start, end } = phrase;
-  if (isKitchenWord(text)) return undefined;
+  if (isNonIngredientWord(text)) return undefined;
   if (isCutWord(text) && words[start - 1] === "into") return undefined;
   if (isUsuallyVerb(text) && !isNounMarker(words[start - 1])) return undefined;
   if (isSometimesVerb(text) && isObjectMarker(words[end])) return undefined;

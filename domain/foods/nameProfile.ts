@@ -47,15 +47,15 @@ const CHEESE_IDS_BY_CUT = new Map([
 ]);
 
 /** Foods that are often reported under a vaguer name, though they are not a kind of that food. */
-const VAGUER_IDS_BY_ID = new Map([
+const GENERIC_IDS_BY_ID = new Map([
   ["noodle-dish", ["cooked-noodles"]],
   ["pasta-dish", ["cooked-pasta"]],
   ["prosciutto", ["ham"]],
   ["rice-dish", ["cooked-rice"]],
 ]);
 
-function listPossibleReadings(food: Food, { head, words }: ParsedName): Food[] {
-  const lineage = [...listLineage(food), ...getFoods(VAGUER_IDS_BY_ID.get(food.id) ?? [])];
+function listAlternativeFoods(food: Food, { head, words }: ParsedName): Food[] {
+  const lineage = [...listLineage(food), ...getFoods(GENERIC_IDS_BY_ID.get(food.id) ?? [])];
   if (head && food.id === "flavored-yogurt") return [...lineage, head.food];
   if (!isKindOf(food, "cheese")) return lineage;
   return [...lineage, ...getFoods(words.flatMap((word) => CHEESE_IDS_BY_CUT.get(word) ?? []))];
@@ -87,7 +87,7 @@ export function createNameProfile(item: NamedItem): NameProfile {
   const keywords = words.filter((word) => !isNeutralWord(word) && !isPreposition(word));
   return {
     food,
-    lineage: food ? listPossibleReadings(food, name) : [],
+    lineage: food ? listAlternativeFoods(food, name) : [],
     flavors: food ? listFlavors(food, name) : [],
     attributes: readAttributes(food, name),
     words,

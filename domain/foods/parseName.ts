@@ -73,7 +73,12 @@ function selectHead(
 }
 
 /** Returns the variant markers that a description implies: "Peaches in syrup" are canned. */
-function listPackagingMarkers(description: string): string[] {
+function listPackagingMarkers(food: Food, description: string): string[] {
+  const isPackedInLiquid =
+    food.category === "fish"
+      ? /^in (\w+ )?(oil|water|tomato sauce)$/.test(description)
+      : isKindOf(food, "chicken") && description === "in water";
+  if (isPackedInLiquid) return ["canned"];
   if (/^in (\w+ )?(brine|syrup|can)$/.test(description)) return ["canned"];
   return /^in (\w+ )?(jar|vinegar)$/.test(description) ? ["jarred"] : [];
 }
@@ -94,7 +99,7 @@ function resolveFood(name: ParsedName): Pick<ParsedName, "food" | "head"> | unde
 
   const listModifiers = (start: number) =>
     subject.filter((_, index) => index >= start && !isInPhrase(index, subjectPhrases));
-  const modifiers = [...listModifiers(0), ...listPackagingMarkers(description.join(" "))];
+  const modifiers = [...listModifiers(0), ...listPackagingMarkers(baseFood, description.join(" "))];
   const localStart = modifier && !isKindOf(modifier.food, baseFood.id) ? modifier.end : 0;
   return { food: applyVariant(baseFood, modifiers, listModifiers(localStart)), head };
 }

@@ -1,4 +1,4 @@
-/** Corrects typing slips in food words. */
+/** Corrects typos in food words. */
 import { getCatalogueText } from "./catalogue";
 import { createLazyMap } from "./lazy";
 import { findPhraseEntry, listNeighborPhrases } from "./phrases";
@@ -10,9 +10,9 @@ const MIN_TRANSPOSITION_LENGTH = 4;
 /** Shorter words are too often one edit from another real word: "beach", "batter". */
 const MIN_OMISSION_LENGTH = 6;
 const MIN_SUBSTITUTION_LENGTH = 7;
-const MIN_SOUND_MATCH_LENGTH = 5;
+const MIN_PHONETIC_MATCH_LENGTH = 5;
 /** The first vowel tells words apart ("bitter", "butter"), so the first letters must agree. */
-const EXACT_SOUND_LENGTH = 3;
+const EXACT_PHONETIC_LENGTH = 3;
 
 /** Joining shorter words would turn "200 g in oil" into gin. */
 const MIN_JOINED_PART_LENGTH = 3;
@@ -33,11 +33,11 @@ function isKnownWord(word: string): boolean {
 }
 
 /** Reduces `word` to its sound: a doubled letter counts once, and later vowels are all alike. */
-function toSoundKey(word: string): string {
+function toPhoneticKey(word: string): string {
   const collapsed = word.replace(/([^aeiou])\1/g, "$1");
   return (
-    collapsed.slice(0, EXACT_SOUND_LENGTH) +
-    collapsed.slice(EXACT_SOUND_LENGTH).replace(/[aeiou]+(?=[^aeiou])/g, "a")
+    collapsed.slice(0, EXACT_PHONETIC_LENGTH) +
+    collapsed.slice(EXACT_PHONETIC_LENGTH).replace(/[aeiou]+(?=[^aeiou])/g, "a")
   );
 }
 
@@ -58,9 +58,9 @@ function isMisspelling(typed: string, expected: string): boolean {
   if (Math.abs(typed.length - expected.length) > 2) return false;
   return (
     isOneEditApart(typed, expected) ||
-    (expected.length >= MIN_SOUND_MATCH_LENGTH &&
+    (expected.length >= MIN_PHONETIC_MATCH_LENGTH &&
       typed.at(-1) === expected.at(-1) &&
-      toSoundKey(typed) === toSoundKey(expected))
+      toPhoneticKey(typed) === toPhoneticKey(expected))
   );
 }
 

@@ -23,9 +23,13 @@ describe("clampDaysLeft", () => {
     ["Fried tofu", "cooked", 4],
     ["Rice", "cooked", 1],
     ["Leftover curry and rice", "cooked", 1],
+    ["Chicken fajita strips", "meat", 2],
+    ["Fresh anchovies", "fish", 2],
+    ["Kedgeree", "cooked", 1],
     ["Picanha", "meat", 2],
     ["Zander", "fish", 2],
-    ["Bibimbap", "cooked", 4],
+    ["Bibimbap", "cooked", 1],
+    ["Kugel", "cooked", 4],
   ])("shortens 9 days for %j (%s) to %d", (name, category, expected) => {
     expect(clampDaysLeft({ name, category, daysLeft: 9 }, "fridge")).toBe(expected);
   });
@@ -37,11 +41,24 @@ describe("clampDaysLeft", () => {
     ["Tinned tuna", "fish", "fridge"],
     ["Tuna", "fish", "pantry"],
     ["Frozen chicken breasts", "meat", "fridge"],
+    ["Pink salmon", "fish", "pantry"],
+    ["Mackerel fillets in oil", "fish", "pantry"],
+    ["Baby clams", "fish", "pantry"],
+    ["Beef stew", "meat", "pantry"],
+    ["Chicken breast chunks in water", "meat", "pantry"],
     ["Salami", "meat", "fridge"],
     ["Tinned zander", "fish", "fridge"],
     ["Tomato soup", "other", "pantry"],
   ])("keeps 300 days for %j (%s) in the %s", (name, category, location) => {
     expect(clampDaysLeft({ name, category, daysLeft: 300 }, location)).toBe(300);
+  });
+
+  it.each([
+    ["Salmon fillets", "fish", 2],
+    ["Chicken thighs", "meat", 2],
+    ["Leftover stew", "meat", 4],
+  ])("shortens 300 days for %j (%s) in the pantry to %d", (name, category, expected) => {
+    expect(clampDaysLeft({ name, category, daysLeft: 300 }, "pantry")).toBe(expected);
   });
 
   it("never lengthens", () => {

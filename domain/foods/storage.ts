@@ -1,6 +1,7 @@
 /** Shelf life and food-safety limits. */
 import { addDaysToDate, type LocalDate } from "../dates";
 import type { Category, Location } from "../model";
+import { isKindOf } from "./catalogue";
 import { findItemFood } from "./findFood";
 import { parseName } from "./parseName";
 import type { Food, FoodRisk, NamedItem } from "./types";
@@ -37,7 +38,12 @@ const OPENED_DAYS_BY_CATEGORY: Record<Category, number> = {
 };
 
 const MIN_TINNED_DAYS = 30;
+const MIN_IMPLIED_TIN_DAYS = 180;
+const OFTEN_TINNED_IDS = ["salmon", "mackerel", "clams", "crab", "soup", "stew", "chili-con-carne"];
 
+const isFreshWord = createWordTest(
+  "fresh raw live uncooked thawed leftover leftovers homemade whole fillet steak",
+);
 const isPreservedWord = createWordTest("can canned jarred dried cured pickled frozen jerky");
 
 function isPerishableCategory(category: Category | undefined): boolean {
@@ -87,8 +93,20 @@ function isFreshFish(item: NamedItem & { daysLeft: number }): boolean {
   );
 }
 
+/** "Pink salmon" and "Beef stew" are perishable, but a long estimate in the pantry implies a tin. */
+function isImpliedTin(item: NamedItem & { daysLeft: number }, location: Location): boolean {
+  if (location !== "pantry" || item.daysLeft < MIN_IMPLIED_TIN_DAYS) return false;
+  const food = findItemFood(item);
+  return (
+    food !== undefined &&
+    OFTEN_TINNED_IDS.some((id) => isKindOf(food, id)) &&
+    !parseName(item.name).words.some(isFreshWord)
+  );
+}
+
 /** Shortens `daysLeft` to the published limit for a risky food. It never lengthens it. */
 export function clampDaysLeft(item: NamedItem & { daysLeft: number }, location: Location): number {
+  if (isImpliedTin(item, location)) return item.daysLeft;
   const risk = isFreshFish(item) ? "raw-fish" : findRisk(item, location);
   return risk ? Math.min(item.daysLeft, MAX_DAYS_BY_RISK[risk]) : item.daysLeft;
 }

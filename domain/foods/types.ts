@@ -169,6 +169,7 @@ export type FreezerRefusal =
 export interface NamedItem {
   name: string;
   category?: Category;
+  quantity?: string;
 }
 
 export interface Food {

@@ -31,7 +31,11 @@ const VARIANT_RULES: VariantRule[] = [
     meatSubstituteId: "quorn",
   },
   { isMarker: createWordTest("frozen"), prefixes: ["frozen"], isNegation: isThawedWord },
-  { isMarker: createWordTest("canned can"), prefixes: ["canned"] },
+  {
+    isMarker: createWordTest("canned can"),
+    prefixes: ["canned"],
+    isNegation: createWordTest("fresh live raw thawing defrosting"),
+  },
   {
     isMarker: createWordTest("cooked precooked leftover leftovers"),
     prefixes: ["cooked"],

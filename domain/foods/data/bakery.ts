@@ -186,7 +186,7 @@ export const BAKERY: FoodGroup[] = [
         },
       ],
       [
-        "Fruit pie, fruit tart: apple pie; cherry pie; apple crumble, fruit crumble, cobbler; mince pies",
+        "Fruit pie, fruit tart: apple pie; cherry pie; apple crumble, fruit crumble, cobbler; bakewell tart, frangipane tart; treacle tart; jam tarts; mince pies",
         {
           allergens: ["gluten", "milk", "egg", "tree-nut"],
           days: { usdaId: 207, room: 1, frozen: 240, own: { fridge: 4 } },

@@ -40,7 +40,7 @@ export const DELI: FoodGroup[] = [
         },
       ],
       [
-        "Smoked sausage, kielbasa, andouille, polish sausage, kabanos, cooked sausages",
+        "Smoked sausage, kielbasa, andouille, polish sausage, kabanos, chinese sausage, lap cheong, cooked sausages",
         { allergens: ["gluten", "mustard"], days: { usdaId: 103, frozen: 30, own: { fridge: 4 } } },
       ],
       [
@@ -179,7 +179,7 @@ export const DELI: FoodGroup[] = [
         },
       ],
       [
-        "Breaded chicken, chicken nuggets, nuggets, chicken goujons, chicken kiev, schnitzel, chicken burgers, chicken patties",
+        "Breaded chicken, chicken nuggets, nuggets, chicken goujons, chicken kiev, schnitzel, chicken burgers, chicken patties, cordon bleu",
         {
           emoji: "🍗",
           allergens: ["gluten", "egg", "milk"],
@@ -214,7 +214,7 @@ export const DELI: FoodGroup[] = [
         },
       ],
       [
-        "Canned meat, spam, canned ham, canned corned beef",
+        "Canned meat, spam, canned ham, canned corned beef, potted meat",
         {
           emoji: "🥫",
           form: "tinned",

@@ -124,7 +124,7 @@ export const DRINKS: FoodGroup[] = [
       ],
       ["Cola, coke, coca cola, pepsi", { familyIds: ["soda"] }],
       [
-        "Sparkling water, seltzer, soda water, club soda, sparkling mineral water, la croix, perrier, san pellegrino; tonic, tonic water",
+        "Sparkling water, seltzer, soda water, club soda, sparkling mineral water, la croix, perrier, san pellegrino; tonic, tonic water, fizzy water",
         { emoji: "💧" },
       ],
       ["Energy drink, red bull, monster energy"],

@@ -221,7 +221,7 @@ export const FREEZER_METHODS: Record<FreezerMethod, FreezerSteps> = {
     thawedDays: 2,
   },
   tomato: {
-    prepare: "Remove the stalks and freeze whole in a bag.",
+    prepare: "Remove any stalks or husks and freeze whole in a bag.",
     thaw: "Drop into sauces and soups from frozen. The skins slip off under a warm tap.",
     thawedDays: 1,
   },

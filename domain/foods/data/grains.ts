@@ -148,7 +148,7 @@ export const GRAINS: FoodGroup[] = [
       ["Quinoa", { allergens: [], days: { usdaId: 425, room: 730 } }],
       ["Bulgur, bulgur wheat, bulghar, freekeh", { days: { usdaId: 637, room: 180 } }],
       ["Barley, pearl barley", { days: { usdaId: 577, room: 180, frozen: 360 } }],
-      ["Farro, spelt", { days: { usdaId: 581, room: 180, frozen: 360 } }],
+      ["Farro, spelt; wheat berries", { days: { usdaId: 581, room: 180, frozen: 360 } }],
       [
         "Polenta, cornmeal, grits, corn meal, masa, masa harina",
         { role: "none", emoji: "🌽", allergens: [], days: { usdaId: 218, room: 180 } },

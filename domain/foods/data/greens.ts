@@ -29,7 +29,7 @@ export const GREENS: FoodGroup[] = [
         { days: { usdaId: 275, fridge: 2, frozen: 300 } },
       ],
       [
-        "Collard greens, collards, spring greens, mustard greens, turnip greens",
+        "Collard greens, collards, spring greens, mustard greens, turnip greens; methi, fenugreek leaves",
         { days: { usdaId: 287, frozen: 300, own: { fridge: 3 } } },
       ],
     ],

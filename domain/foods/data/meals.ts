@@ -96,7 +96,7 @@ export const MEALS: FoodGroup[] = [
         },
       ],
       [
-        "Dal, dhal, daal, lentil curry; vegetable curry; chana masala, chickpea curry; paneer tikka, saag paneer, palak paneer",
+        "Dal, dhal, daal, lentil curry; vegetable curry; chana masala, chickpea curry; paneer tikka, saag paneer, palak paneer; rajma; sambar; aloo gobi",
         { emoji: "🍛", familyIds: ["curry"], hasUnknownIngredients: true },
       ],
       [
@@ -164,7 +164,7 @@ export const MEALS: FoodGroup[] = [
       ["Noodle dish, chow mein, lo mein, pad thai, yakisoba, japchae", { emoji: "🍜" }],
       ["Stir-fry, stirfry, orange chicken, sweet and sour chicken, kung pao chicken, bulgogi"],
       [
-        "Rice dish: fried rice; risotto; biryani; paella; pilaf, pilau; jambalaya; congee; jollof; rice balls, arancini",
+        "Rice dish: fried rice; risotto; biryani; paella; pilaf, pilau, pulao; khichdi; kedgeree; nasi goreng; burrito bowl; jambalaya; congee; jollof; rice balls, arancini; arroz con pollo; tahdig; bibimbap; dirty rice; rice salad",
         {
           emoji: "🍛",
           risk: "cooked-rice",

@@ -97,7 +97,7 @@ export const MEAT: FoodGroup[] = [
     rows: [
       ["Beef, beef stir fry strips", { familyIds: ["raw-meat"] }],
       [
-        "Steak, beef steak, sirloin, ribeye, rib eye, filet mignon, t bone, new york strip, beef tenderloin",
+        "Steak, beef steak, sirloin, ribeye, rib eye, filet mignon, t bone, new york strip, beef tenderloin, carne asada",
         { familyIds: ["beef"] },
       ],
       [
@@ -152,7 +152,7 @@ export const MEAT: FoodGroup[] = [
         { familyIds: ["beef"], days: { usdaId: 41, fridge: 3, frozen: 120 } },
       ],
       [
-        "Short ribs, beef ribs, oxtail, beef shin, beef shank",
+        "Short ribs, beef ribs, oxtail, beef shin, beef shank, soup bones",
         { emoji: "🍖", familyIds: ["beef"], days: { usdaId: 42, fridge: 3, frozen: 120 } },
       ],
       [
@@ -181,7 +181,7 @@ export const MEAT: FoodGroup[] = [
         { familyIds: ["beef"], days: { usdaId: 39, fridge: 3, frozen: 120 } },
       ],
       [
-        "Pork roast, pork joint, pork shoulder, pork loin, pork butt, pork leg",
+        "Pork roast, pork joint, pork shoulder, pork loin, pork butt, pork leg, fresh ham",
         { familyIds: ["pork"], days: { usdaId: 60, fridge: 3, frozen: 120 } },
       ],
       [
@@ -247,7 +247,7 @@ export const MEAT: FoodGroup[] = [
     },
     rows: [
       [
-        "Sausages, pork sausages, chipolatas, bangers, sausage meat, sausage patties, breakfast links",
+        "Sausages, pork sausages, chipolatas, bangers, sausage meat, sausage patties, breakfast links, pigs in blankets, fresh kielbasa",
         { familyIds: ["raw-meat"], days: { usdaId: 102, fridge: 1, frozen: 30 } },
       ],
       [

@@ -29,7 +29,7 @@ export const POULTRY: FoodGroup[] = [
         },
       ],
       [
-        "Turkey, turkey breast, turkey cutlets",
+        "Turkey, turkey breast, turkey cutlets, turkey tenderloin",
         { emoji: "🦃", familyIds: ["raw-meat"], days: { usdaId: 120, fridge: 1, frozen: 270 } },
       ],
     ],

@@ -14,6 +14,16 @@ export const PULSES: FoodGroup[] = [
         "Tofu, bean curd, beancurd, tofu puffs",
         { freezing: "tofu", days: { usdaId: 168, fridge: 7, frozen: 150, own: { opened: 3 } } },
       ],
+      [
+        "Silken tofu, soft tofu",
+        {
+          role: "none",
+          familyIds: ["tofu"],
+          isSingleUse: true,
+          freezing: "delicate",
+          days: { usdaId: 168, fridge: 7, own: { opened: 3 } },
+        },
+      ],
       ["Tempeh; natto", { days: { usdaId: 328, fridge: 3, frozen: 180 } }],
       ["Seitan", { allergens: ["gluten", "soy"], days: { fridge: 5, opened: 3, frozen: 90 } }],
       [

@@ -18,7 +18,7 @@ export const SALADS: FoodGroup[] = [
         { emoji: "🥪", allergens: ["gluten"], days: { fridge: 2 } },
       ],
       [
-        "Sushi, sashimi, maki, sushi rolls, poke, onigiri, california rolls",
+        "Sushi, sashimi, maki, sushi rolls, poke, onigiri, california rolls; gimbap, kimbap",
         {
           emoji: "🍣",
           allergens: ["fish"],

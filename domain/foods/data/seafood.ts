@@ -43,9 +43,9 @@ export const SEAFOOD: FoodGroup[] = [
       days: { usdaId: 146, fridge: 1, frozen: 60 },
     },
     rows: [
-      ["Salmon"],
+      ["Salmon, lightly smoked salmon"],
       ["Trout, arctic char"],
-      ["Mackerel; herring; fresh sardines"],
+      ["Mackerel; herring; fresh sardines; fresh anchovies"],
       ["Tuna steaks, fresh tuna, raw tuna, ahi, ahi tuna, tuna fillet, tuna loin"],
       ["Swordfish"],
     ],
@@ -110,6 +110,10 @@ export const SEAFOOD: FoodGroup[] = [
           freezing: "live-shellfish",
           days: { usdaId: 157, fridge: 1, frozen: 60 },
         },
+      ],
+      [
+        "Raw crab, live crab, uncooked crab, raw crab meat, soft shell crab",
+        { role: "none", emoji: "🦀", freezing: "live-shellfish", days: { fridge: 1 } },
       ],
       [
         "Lobster",
@@ -180,7 +184,7 @@ export const SEAFOOD: FoodGroup[] = [
         },
       ],
       [
-        "Crab, crab meat, crabmeat, crab legs",
+        "Crab, crab meat, crabmeat, crab legs, crab claws",
         {
           emoji: "🦀",
           allergens: ["shellfish"],
@@ -214,7 +218,7 @@ export const SEAFOOD: FoodGroup[] = [
     },
     rows: [
       [
-        "Canned fish, canned mackerel, canned seafood",
+        "Canned fish, canned mackerel, canned seafood, kipper snacks, smoked oysters",
         {
           allergens: ["fish", "shellfish"],
           familyIds: [],
@@ -263,7 +267,7 @@ export const SEAFOOD: FoodGroup[] = [
         },
       ],
       [
-        "Fish cakes, fishcakes, crab cakes, breaded fish, fish balls, salmon burgers",
+        "Fish cakes, fishcakes, crab cakes, breaded fish, fish goujons, cod goujons, fish balls, salmon burgers",
         {
           allergens: ["fish", "shellfish", "gluten", "egg", "milk"],
           risk: "raw-fish",

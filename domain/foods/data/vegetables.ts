@@ -78,7 +78,7 @@ export const VEGETABLES: FoodGroup[] = [
         { emoji: "🌱", freezing: "watery", days: { fridge: 2 } },
       ],
       [
-        "Chayote; bottle gourd; bitter melon, bitter gourd; winter melon",
+        "Chayote; bottle gourd, lauki, dudhi; bitter melon, bitter gourd, karela; winter melon",
         { emoji: "🥒", pieceGrams: 250, days: { fridge: 7, room: 2, frozen: 180 } },
       ],
     ],
