@@ -2,7 +2,7 @@
 import { selectFoodIds, type FoodSelector } from "./slots";
 import type { Dish, Slot } from "./types";
 
-interface SlotDefinition extends Pick<Slot, "min" | "max" | "part"> {
+interface SlotDefinition extends Pick<Slot, "min" | "max" | "part" | "isBatch"> {
   foods: FoodSelector;
 }
 
@@ -15,6 +15,10 @@ interface DishDefinition extends Omit<Dish, "slots" | keyof DishDefaults>, Parti
 
 export function requireMain(foods: FoodSelector, max = 1): SlotDefinition {
   return { foods, min: 1, max, part: "main" };
+}
+
+export function requireBatch(foods: FoodSelector, max = 1): SlotDefinition {
+  return { ...requireMain(foods, max), isBatch: true };
 }
 
 export function requireAccent(foods: FoodSelector, max = 1): SlotDefinition {

@@ -13,7 +13,7 @@ function getDish(id) {
 }
 
 function assignNames(dish, names, usedUpNames = []) {
-  return resolvePantry(names.map((name) => createEntry(name))).map((ingredient) => ({
+  return resolvePantry(names.map((name) => createEntry(name, "3 portions"))).map((ingredient) => ({
     slot: dish.slots.find((slot) => acceptsFood(slot, ingredient.food)),
     ingredient,
     isUsedUp: usedUpNames.includes(ingredient.entry.name),
@@ -51,7 +51,7 @@ test("a used-up item keeps its measure where the ratio matters", () => {
   expect(text).toContain("the milk (about 300 ml)");
 });
 
-test("an empty optional slot leaves no trace", () => {
+test("an empty optional slot renders no text", () => {
   expect(renderNames("frittata", ["Eggs", "Spinach"]).steps[2]).toMatch(/^Slide under a hot grill/);
 });
 

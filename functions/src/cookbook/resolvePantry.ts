@@ -8,7 +8,7 @@ import type { Ingredient } from "./types";
 import { UNLISTED_FOODS } from "./unlistedFoods";
 
 const isTinWord = createWordTest("can canned jar pouch brine oil");
-const isDryPackWord = createWordTest("bag sack kg lb");
+const isUncookedPulseWord = createWordTest("bag sack kg lb fresh raw uncooked soaked soaking");
 
 /** One word cannot carry an instruction or a second food, so recipe text may repeat it. */
 const SINGLE_WORD = /^\p{L}{2,20}$/u;
@@ -30,7 +30,7 @@ function resolveAmbiguousTin(entry: PantryEntry, food: Food): Food {
   const rawFishId = RAW_FISH_IDS_BY_TINNED_ID.get(food.id);
   if (rawFishId && entry.location === "fridge") return getCookbookFood(rawFishId);
   if (food.id === "beans" && entry.category === "produce") return getCookbookFood("green-beans");
-  const isDriedPulse = food.role === "tinned-pulse" && words.some(isDryPackWord);
+  const isDriedPulse = food.role === "tinned-pulse" && words.some(isUncookedPulseWord);
   return isDriedPulse ? getCookbookFood("dried-beans") : food;
 }
 

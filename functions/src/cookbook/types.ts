@@ -35,6 +35,8 @@ export interface Slot {
   max: number;
   /** A main component is a substantial part of the meal; an accent only flavours it. */
   part: "main" | "accent";
+  /** True when the method works for any quantity of the food, as boiling eggs does. */
+  isBatch?: boolean;
   /** Ids of the accepted foods. The first is the one to suggest buying. */
   foodIds: ReadonlySet<string>;
 }

@@ -10,12 +10,12 @@ export interface AiPrompt {
 }
 
 const MAX_SOONEST_ITEMS = 30;
-const MAX_CUPBOARD_ITEMS = 20;
+const MAX_LONG_LIFE_ITEMS = 20;
 const MAX_AVOIDED_TITLES = 10;
 
 const TYPE_RULES: Record<Dish["type"], string> = {
   recipe:
-    "Write one cooked dish in exactly 3 steps. Give the heat, times in minutes, and oven temperatures in both °C and °F. Cook raw meat, fish and eggs right through.",
+    "Write one cooked dish in exactly 3 steps. Give the heat, times in minutes, and oven temperatures in both °C and °F. Cook raw meat, fish and eggs right through: nothing rare, pink or runny. Never rinse raw meat.",
   combo: "Write one quick combination in 1 to 3 steps, with no cooking or heating of any kind.",
 };
 
@@ -40,11 +40,11 @@ export function selectPromptItems({ type, stock }: DishQuery): Map<string, Stock
   const usable = stock.filter(
     ({ ingredient }) => type === "recipe" || isReadyToEat(ingredient.food),
   );
-  const cupboardItems = usable
+  const longLifeItems = usable
     .slice(MAX_SOONEST_ITEMS)
     .filter((item) => !item.isUsedUp && item.ingredient.food.role !== "none")
-    .slice(-MAX_CUPBOARD_ITEMS);
-  const items = [...usable.slice(0, MAX_SOONEST_ITEMS), ...cupboardItems];
+    .slice(-MAX_LONG_LIFE_ITEMS);
+  const items = [...usable.slice(0, MAX_SOONEST_ITEMS), ...longLifeItems];
   return new Map(items.map((item, index) => [`i${index + 1}`, item]));
 }
 

@@ -68,7 +68,7 @@ describe("a valid answer", () => {
     expect(safetyNotes).toEqual([expect.stringContaining("74°C")]);
   });
 
-  test("loses its step numbers", async () => {
+  test("has its step numbers removed", async () => {
     const steps = RECIPE.steps.map((step, index) => `${index + 1}. ${step}`);
     expect((await requestRescue({ ...RECIPE, steps })).steps).toEqual(RECIPE.steps);
   });

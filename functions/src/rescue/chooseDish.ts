@@ -1,5 +1,5 @@
 import { getPortionsLeftAfterDish } from "@/domain/foods";
-import { DISHES, matchesTitle, renderTitle, type Dish } from "../cookbook";
+import { DISHES, isOversized, matchesTitle, renderTitle, type Dish } from "../cookbook";
 import { fillDish } from "./fillDish";
 import { scoreDish, type Candidate } from "./scoreDish";
 import type { StockItem } from "./stock";
@@ -22,14 +22,15 @@ function listCandidates({ type, stock }: DishQuery): Candidate[] {
   });
 }
 
-/** Returns true when a requested item only seasons the dish, so that most of it would be left. */
+/** Returns true when a requested item is only a seasoning or a side, so that most of it is left. */
 function leavesRequestedItem({ fills }: Candidate, servings: number): boolean {
-  return fills.some(
-    ({ isRequested, slot, ingredient }) =>
-      isRequested &&
-      slot.part === "accent" &&
-      getPortionsLeftAfterDish(ingredient.entry, servings) > 0,
-  );
+  return fills
+    .filter((fill) => fill.isRequested)
+    .some((fill) =>
+      fill.slot.part === "accent"
+        ? getPortionsLeftAfterDish(fill.ingredient.entry, servings) > 0
+        : fill.slot.min === 0 && isOversized(fill, servings),
+    );
 }
 
 /** Returns the best cookbook dish that `query` does not avoid, or null when there is none. */

@@ -51,7 +51,7 @@ describe("selection", () => {
     expect(await askCookbook(pantry, { itemIds: ["Chicken breasts", "Custard"] })).toBeNull();
   });
 
-  test("the dish takes in another urgent item", async () => {
+  test("the dish includes another urgent item", async () => {
     const pantry = [SPINACH, EGGS, createEntry("Mushrooms", "200 g", 0), createEntry("Bread")];
     expect((await askCookbook(pantry)).itemIds).toContain("Mushrooms");
   });

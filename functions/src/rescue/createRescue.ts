@@ -5,6 +5,7 @@ import { askForDish, type AskAi } from "./askForDish";
 import { chooseDish } from "./chooseDish";
 import { createFreezerSave } from "./createFreezerSave";
 import { createStock, splitItemIds } from "./stock";
+import { appendSurplusNotes } from "./surplusNotes";
 
 export type { AskAi } from "./askForDish";
 
@@ -34,5 +35,12 @@ export async function createRescue(
   const choice = chooseDish(query);
   if (!choice) return null;
   const rendered = renderDish(choice.dish, choice.fills, servings);
-  return { ...rendered, ...splitItemIds(choice.fills, itemIds), servings, source: "cookbook" };
+  const steps = appendSurplusNotes(rendered.steps, choice.fills, servings);
+  return {
+    ...rendered,
+    steps,
+    ...splitItemIds(choice.fills, itemIds),
+    servings,
+    source: "cookbook",
+  };
 }

@@ -1,6 +1,7 @@
 /** The rules that every recipe and combo must meet, whoever wrote it. */
 import { findFood, findFoodMentions, type Food } from "@/domain/foods";
 import { findStrayFoods, isMentioned, isReadyToEat, type Dish, type Ingredient } from "../cookbook";
+import { isHomemade } from "./homemadeFoods";
 
 export interface Proposal {
   type: Dish["type"];
@@ -15,11 +16,24 @@ const STEP_LENGTH = { min: 10, max: 360 };
 
 /** Links, addresses, markup, control characters, and the prompt's item aliases. */
 const NON_RECIPE_TEXT = /:\/\/|\w\.[a-z]{2,}\b|[<>{}[\]*#@`\p{Cc}]|\bi\d+\b/u;
-const ALLERGEN_CLAIM = /\b(?:allergen|allergy|gluten|dairy|nut|egg|soy)[ -](?:free|friendly|safe)/i;
+const ALLERGEN_CLAIM =
+  /\b(?:gluten|wheat|dairy|(?:pea)?nut|egg|soy)[ -](?:free|friendly|safe)|\ballerg|\bco?eliac/i;
 const COOKING_VERB =
-  /\b(?:bake|boil|braise|cook|fry|grill|heat|microwave|poach|preheat|reheat|roast|saut[eé]|scramble|sear|simmer|steam)(?![a-z])/i;
-/** Names of foods that contain a cooking verb. */
-const COOKED_FOOD_NAME = /\b(?:pot roast|roast (?:chicken|turkey|beef|pork|lamb|potato))/gi;
+  /\b(?:bake|boil|braise|cook|fry|grill|heat|microwave|oven|poach|preheat|reheat|roast|saut[eé]|scramble|sear|simmer|steam)(?![a-z])/i;
+/** Phrases that contain a cooking verb but do not ask for cooking. */
+const NON_COOKING_PHRASE =
+  /\b(?:no[ -](?:need to )?(?:cook|bake|heat)|pot roast|roast (?:chicken|turkey|beef|pork|lamb|potato))/gi;
+
+/** Shows that a step cooks, though it has no cooking verb: "cover until the eggs are set". */
+const DONENESS_TEST = /\buntil\b[^.]*\b(?:set|opaque|cooked|scrambled|no longer pink)\b/i;
+
+const UNSAFE_ADVICE_PATTERNS = [
+  /\brare\b|\b(?:still|slightly|a little) (?:pink|translucent)\b/i,
+  /\b(?:with|over) (?:a|the) raw\b|\brunny yolk|\byolks? (?:\w+ ){0,2}runny/i,
+  /\b(?:rinse|wash) (?:the )?(?:raw )?(?:chicken|turkey|duck|pork|beef|lamb|meat)(?!'s| tomato)\b/i,
+  /\bmou?ldy\b|\b(?:any|off the) mou?ld\b/i,
+  /\b(?:room temperature|the counter)\b[^.]*\b(?:overnight|hours)|\b(?:overnight|hours) (?:at room temperature|on the counter)/i,
+];
 
 /** Captures a side dish that the steps did not make: "serve with a green salad". */
 const SIDE_DISH = /\bserve\b[^.,;]*?\b(?:with|over|alongside) (?!the\b)([^.,;]+)/gi;
@@ -42,11 +56,24 @@ function findSideDishes(text: string): Food[] {
 function hasStrayFood(proposal: Proposal): boolean {
   const text = getFullText(proposal);
   const mentions = [...findFoodMentions(text), ...findSideDishes(text)];
-  return findStrayFoods(mentions, proposal.ingredients).length > 0;
+  const { ingredients, steps } = proposal;
+  return findStrayFoods(mentions, ingredients).some(
+    (food) => !isHomemade(food, ingredients, steps),
+  );
 }
 
-function hasCookingStep({ steps }: Proposal): boolean {
-  return COOKING_VERB.test(steps.join(" ").replace(COOKED_FOOD_NAME, ""));
+function isCookingStep(step: string): boolean {
+  return COOKING_VERB.test(step.replace(NON_COOKING_PHRASE, ""));
+}
+
+/** Returns true when a raw risky food is first named after the last step that uses heat. */
+function hasUncookedRawFood({ steps, ingredients }: Proposal): boolean {
+  const lastIndex = steps.findLastIndex((step) => isCookingStep(step) || DONENESS_TEST.test(step));
+  const cookedText = steps.slice(0, lastIndex + 1).join(" ");
+  return ingredients.some(
+    (ingredient) =>
+      ingredient.food.risk?.startsWith("raw-") && !isMentioned(ingredient, cookedText),
+  );
 }
 
 /** Each test returns true when the proposal breaks the rule. */
@@ -63,10 +90,10 @@ const VIOLATION_TESTS: Record<string, (proposal: Proposal) => boolean> = {
     !ingredients.every((ingredient) => isMentioned(ingredient, steps.join(" "))),
   "raw-food-in-combo": ({ type, ingredients }) =>
     type === "combo" && !ingredients.every(({ food }) => isReadyToEat(food)),
-  "cooking-in-combo": (proposal) => proposal.type === "combo" && hasCookingStep(proposal),
-  "raw-food-not-cooked": (proposal) =>
-    proposal.ingredients.some(({ food }) => food.risk?.startsWith("raw-")) &&
-    !hasCookingStep(proposal),
+  "cooking-in-combo": ({ type, steps }) => type === "combo" && steps.some(isCookingStep),
+  "raw-food-not-cooked": hasUncookedRawFood,
+  "unsafe-advice": (proposal) =>
+    UNSAFE_ADVICE_PATTERNS.some((pattern) => pattern.test(getFullText(proposal))),
 };
 
 /** Returns the name of the first rule that `proposal` breaks, or null when it meets them all. */

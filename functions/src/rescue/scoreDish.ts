@@ -1,4 +1,4 @@
-import { isMentioned, type Dish } from "../cookbook";
+import { isMentioned, isOversized, type Dish } from "../cookbook";
 import { usesUpLongLifeItem, type StockFill } from "./fillDish";
 
 export interface Candidate {
@@ -11,6 +11,8 @@ const WEIGHTS = {
   requestedAsMain: 3,
   requestedAsRequired: 2,
   requestedInTitle: 5,
+  /** For an oversized requested item; proportional to the share that the dish leaves. */
+  requestedSurplus: -9,
   /** For another item that expires today and is used up as a main component. */
   urgentItem: 3,
   supportingItem: 0.6,
@@ -37,6 +39,11 @@ function scoreRequestedFill({ slot, ingredient }: StockFill, title: string): num
   );
 }
 
+function scoreSurplus(fill: StockFill, servings: number): number {
+  if (!isOversized(fill, servings)) return 0;
+  return WEIGHTS.requestedSurplus * (1 - servings / fill.portions);
+}
+
 function scoreSupportingFill(fill: StockFill): number {
   if (usesUpLongLifeItem(fill)) return WEIGHTS.longLifeItemUsedUp;
   const urgency = 0.5 ** (fill.daysLeft / URGENCY_HALF_LIFE_DAYS);
@@ -54,7 +61,7 @@ export function scoreDish({ dish, fills, title }: Candidate, servings: number): 
   const requested = fills.filter((fill) => fill.isRequested);
   const supporting = fills.filter((fill) => !fill.isRequested);
   const scores = [
-    ...requested.map((fill) => scoreRequestedFill(fill, title)),
+    ...requested.map((fill) => scoreRequestedFill(fill, title) + scoreSurplus(fill, servings)),
     ...supporting.map((fill) => scoreSupportingFill(fill) + scoreShortfall(fill, servings)),
     Math.min(supporting.length, MAX_SUPPORTING_ITEMS) * WEIGHTS.supportingItem,
     dish.slots.filter((slot) => slot.min > 0).length * WEIGHTS.requiredSlot,

@@ -1,4 +1,11 @@
-import { allowAccent, allowMain, defineDishes, requireAccent, requireMain } from "../defineDishes";
+import {
+  allowAccent,
+  allowMain,
+  defineDishes,
+  requireAccent,
+  requireBatch,
+  requireMain,
+} from "../defineDishes";
 import {
   BAKING_FRUIT,
   BUTTER,
@@ -86,7 +93,7 @@ export const BREAKFAST_DISHES = defineDishes({ meal: "breakfast", type: "recipe"
     id: "banana-pancakes",
     cuisine: "American",
     minutes: 15,
-    title: "Little {banana} pancakes",
+    title: "Little {banana} pancakes[ with {topping:name}]",
     slots: {
       banana: requireMain("bananas"),
       eggs: requireMain("eggs"),
@@ -166,7 +173,7 @@ export const BREAKFAST_DISHES = defineDishes({ meal: "breakfast", type: "recipe"
     minutes: 10,
     title: "Hot {flavour} infusion",
     slots: {
-      flavour: requireMain("ginger lemons limes mint lemongrass thyme sage rosemary", 2),
+      flavour: requireBatch("ginger lemons limes mint lemongrass thyme sage rosemary", 2),
       sweet: allowAccent(["honey", SUGAR]),
     },
     steps: [

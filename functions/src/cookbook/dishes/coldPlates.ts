@@ -64,9 +64,9 @@ export const COLD_PLATE_DISHES = defineDishes({ meal: "lunch", type: "combo", ki
     id: "mayonnaise-filling",
     cuisine: "British",
     minutes: 5,
-    title: "Deli-style {star+crunch} salad[ on {bread:name}]",
+    title: "Deli-style {main+crunch} salad[ on {bread:name}]",
     slots: {
-      star: requireMain([
+      main: requireMain([
         TINNED_FISH,
         COOKED_POULTRY,
         "hard-boiled-eggs cooked-shrimp crab imitation-crab cooked-salmon smoked-fish",
@@ -77,7 +77,7 @@ export const COLD_PLATE_DISHES = defineDishes({ meal: "lunch", type: "combo", ki
       bread: allowMain(OPEN_SANDWICH_BASES),
     },
     steps: [
-      "{star+crunch+herb:dice}. Mix {star+crunch+herb} with {dressing=1.5 tbsp}.",
+      "{main+crunch+herb:dice}. Mix {main+crunch+herb} with {dressing=1.5 tbsp}.",
       "Taste for salt. {bread:raw}. [Pile onto {bread}.|Eat cold, with a fork.]",
     ],
   },
@@ -198,18 +198,23 @@ export const COLD_PLATE_DISHES = defineDishes({ meal: "lunch", type: "combo", ki
     meal: "snack",
     cuisine: "French",
     minutes: 5,
-    title: "{star+partner} grazing plate",
+    title: "{main+accompaniment} grazing plate",
     slots: {
-      star: requireMain(
+      main: requireMain(
         "@melting-cheese -shredded-cheese @hard-cheese brie camembert blue-cheese goat-cheese burrata string-cheese cheese-curds @deli-meat pate hard-boiled-eggs",
         2,
       ),
-      partner: allowMain("grapes apples pears figs celery cherry-tomatoes cucumber radishes", 2),
+      accompaniment: requireMain(
+        [
+          "grapes apples pears figs celery cherry-tomatoes cucumber radishes crackers",
+          SAVOURY_BREAD,
+        ],
+        3,
+      ),
       pickle: allowAccent("pickles olives chutney pickled-onions"),
-      bread: allowMain(["crackers", SAVOURY_BREAD]),
     },
     steps: [
-      "{partner:raw}. Set out {star} on a board, in bite-sized pieces[, with {partner+pickle}]. [Serve with {bread}.]",
+      "{accompaniment:raw}. Set out {main} on a board, and arrange {accompaniment+pickle} alongside.",
     ],
   },
   {
@@ -217,16 +222,16 @@ export const COLD_PLATE_DISHES = defineDishes({ meal: "lunch", type: "combo", ki
     kind: "platter",
     cuisine: "Home",
     minutes: 5,
-    title: "A cold plate of {star:name}[ with {salad+bread:name}]",
+    title: "A cold plate of {main:name}[ with {salad+bread:name}]",
     slots: {
-      star: requireMain(
+      main: requireMain(
         "@ready-seafood pickled-herring prepared-salad pasta-salad chicken-salad tuna-salad potato-salad egg-salad coleslaw quiche cottage-cheese",
       ),
       salad: allowMain([SALAD_LEAVES, "cucumber @tomato radishes avocados"], 2),
       bread: allowMain(["crackers", SAVOURY_BREAD]),
     },
     steps: [
-      "{salad:raw}. [Toss {salad} with a little oil and salt.] Divide {star} between plates, straight from the fridge[, and add {salad+bread}].",
+      "{salad:raw}. [Toss {salad} with a little oil and salt.] Divide {main} between plates, straight from the fridge[, and add {salad+bread}].",
     ],
   },
   {

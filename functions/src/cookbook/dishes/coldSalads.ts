@@ -54,9 +54,9 @@ export const COLD_SALAD_DISHES = defineDishes({ meal: "lunch", type: "combo", ki
     id: "big-salad",
     cuisine: "American",
     minutes: 10,
-    title: "Big {star+veg} salad",
+    title: "Big {main+veg} salad",
     slots: {
-      star: requireMain([
+      main: requireMain([
         COOKED_POULTRY,
         HAM,
         TINNED_FISH,
@@ -67,8 +67,8 @@ export const COLD_SALAD_DISHES = defineDishes({ meal: "lunch", type: "combo", ki
       dressing: allowAccent(["@dressing", MAYONNAISE]),
     },
     steps: [
-      "Rinse and dry {leaves}. {veg+star:cut}.",
-      `Toss {leaves+veg} with [{dressing}|${EXTRA_OIL} and a pinch of salt], then top with {star}.`,
+      "Rinse and dry {leaves}. {veg+main:cut}.",
+      `Toss {leaves+veg} with [{dressing}|${EXTRA_OIL} and a pinch of salt], then top with {main}.`,
     ],
   },
   {
@@ -93,16 +93,16 @@ export const COLD_SALAD_DISHES = defineDishes({ meal: "lunch", type: "combo", ki
     id: "caprese",
     cuisine: "Italian",
     minutes: 5,
-    title: "Torn {cheese:name} with {partner+herb:name}",
+    title: "Torn {cheese:name} with {accompaniment+herb:name}",
     slots: {
       cheese: requireMain("mozzarella burrata"),
-      partner: requireMain("@tomato peaches nectarines figs roasted-red-peppers avocados"),
+      accompaniment: requireMain("@tomato peaches nectarines figs roasted-red-peppers avocados"),
       herb: allowMain("basil arugula"),
       vinegar: allowAccent("balsamic-vinegar"),
       side: allowMain(SAVOURY_BREAD),
     },
     steps: [
-      "{partner+cheese:raw}. Arrange on a plate and sprinkle with salt.",
+      "{accompaniment+cheese:raw}. Arrange on a plate and sprinkle with salt.",
       `[Scatter with {herb}.] Drizzle with ${OIL}[ and {vinegar}]. ${SERVE_WITH_SIDE}`,
     ],
   },

@@ -1,4 +1,11 @@
-import { allowAccent, allowMain, defineDishes, requireAccent, requireMain } from "../defineDishes";
+import {
+  allowAccent,
+  allowMain,
+  defineDishes,
+  requireAccent,
+  requireBatch,
+  requireMain,
+} from "../defineDishes";
 import { FRESH_BERRIES, NUTS, SOFT_FRUIT, SWEETENERS, SYRUPS, TABLE_FRUIT } from "./foodGroups";
 import { FINISH_WITH_HERB } from "./phrases";
 
@@ -41,7 +48,7 @@ export const COLD_SWEET_DISHES = defineDishes({ meal: "breakfast", type: "combo"
     kind: "sweet",
     cuisine: "Home",
     minutes: 5,
-    title: "A fresh bowl of {fruit:name}",
+    title: "A bowl of fresh {fruit:name}",
     slots: {
       fruit: requireMain([TABLE_FRUIT, "kumquats coconut"], 3),
       citrus: allowAccent("limes"),
@@ -56,7 +63,7 @@ export const COLD_SWEET_DISHES = defineDishes({ meal: "breakfast", type: "combo"
     kind: "drink",
     cuisine: "American",
     minutes: 5,
-    title: "{fruit+base} smoothie",
+    title: "Creamy {fruit} smoothie",
     slots: {
       fruit: requireMain(SMOOTHIE_FRUIT, 2),
       base: requireMain("@milk @plain-yogurt flavored-yogurt kefir buttermilk"),
@@ -92,7 +99,7 @@ export const COLD_SWEET_DISHES = defineDishes({ meal: "breakfast", type: "combo"
     minutes: 5,
     title: "{fruit+herb} agua fresca",
     slots: {
-      fruit: requireMain("@melon pineapple strawberries"),
+      fruit: requireBatch("@melon pineapple strawberries"),
       citrus: allowAccent("@sour-citrus"),
       herb: allowAccent("mint"),
       sweet: allowAccent(SWEETENERS),
@@ -108,9 +115,9 @@ export const COLD_SWEET_DISHES = defineDishes({ meal: "breakfast", type: "combo"
     meal: "snack",
     cuisine: "Home",
     minutes: 5,
-    title: "A jug of {citrus+extra} cooler",
+    title: "A jug of {citrus+extra} water",
     slots: {
-      citrus: requireMain("@sour-citrus", 2),
+      citrus: requireBatch("@sour-citrus", 2),
       extra: allowMain("mint ginger cucumber"),
       sweet: allowAccent(SWEETENERS),
       water: allowMain("sparkling-water"),
@@ -127,7 +134,7 @@ export const COLD_SWEET_DISHES = defineDishes({ meal: "breakfast", type: "combo"
     cuisine: "Turkish",
     minutes: 5,
     title: "Frothy salted {yogurt} cooler",
-    slots: { yogurt: requireMain("@plain-yogurt buttermilk"), herb: allowAccent("mint") },
+    slots: { yogurt: requireBatch("@plain-yogurt buttermilk"), herb: allowAccent("mint") },
     steps: [
       "Whisk {yogurt} with the same amount of very cold water and a good pinch of salt, until frothy.",
       `Pour into glasses. ${FINISH_WITH_HERB}`,

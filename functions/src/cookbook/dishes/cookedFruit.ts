@@ -1,4 +1,11 @@
-import { allowAccent, allowMain, defineDishes, requireAccent, requireMain } from "../defineDishes";
+import {
+  allowAccent,
+  allowMain,
+  defineDishes,
+  requireAccent,
+  requireBatch,
+  requireMain,
+} from "../defineDishes";
 import {
   BAKING_FRUIT,
   BUTTER,
@@ -35,7 +42,7 @@ export const COOKED_FRUIT_DISHES = defineDishes(
       minutes: 10,
       title: "Warm {fruit} compote[ with {topping:name}]",
       slots: {
-        fruit: requireMain([BAKING_FRUIT, "mangoes"], 2),
+        fruit: requireBatch([BAKING_FRUIT, "mangoes"], 2),
         sweet: allowAccent(SWEETENERS),
         spice: allowAccent("cinnamon vanilla-extract"),
         topping: allowMain([DESSERT_TOPPINGS, "flavored-yogurt rice-pudding ricotta quark"]),
@@ -70,7 +77,7 @@ export const COOKED_FRUIT_DISHES = defineDishes(
       minutes: 20,
       title: "Jammy roast {fruit:name}[ with {topping:name}]",
       slots: {
-        fruit: requireMain("@stone-fruit grapes pears strawberries", 2),
+        fruit: requireBatch("@stone-fruit grapes pears strawberries", 2),
         sweet: allowAccent(SYRUPS),
         topping: allowMain([DESSERT_TOPPINGS, "ricotta"]),
       },

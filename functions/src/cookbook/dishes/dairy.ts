@@ -1,4 +1,11 @@
-import { allowAccent, allowMain, defineDishes, requireAccent, requireMain } from "../defineDishes";
+import {
+  allowAccent,
+  allowMain,
+  defineDishes,
+  requireAccent,
+  requireBatch,
+  requireMain,
+} from "../defineDishes";
 import {
   COOKING_CREAM,
   FLATBREADS,
@@ -6,13 +13,21 @@ import {
   GREENS,
   MELTING_CHEESE,
   NUTS,
+  PAN_VEGETABLES,
   SAUCE_HERBS,
   SAVOURY_BREAD,
   SOFT_FRUIT,
   SUMMER_VEGETABLES,
   SYRUPS,
 } from "./foodGroups";
-import { EXTRA_OIL, FINISH_WITH_CHEESE, HOT_OVEN, OIL, SERVE_WITH_SIDE } from "./phrases";
+import {
+  EXTRA_OIL,
+  FINISH_WITH_CHEESE,
+  HOT_OVEN,
+  MODERATE_OVEN,
+  OIL,
+  SERVE_WITH_SIDE,
+} from "./phrases";
 
 export const DAIRY_DISHES = defineDishes({ meal: "snack", type: "recipe", kind: "dip" }, [
   {
@@ -38,7 +53,7 @@ export const DAIRY_DISHES = defineDishes({ meal: "snack", type: "recipe", kind: 
     minutes: 35,
     title: "Soft homemade curds[ on {side:name}]",
     slots: {
-      milk: requireMain("whole-milk milk low-fat-milk goat-milk"),
+      milk: requireBatch("whole-milk milk low-fat-milk goat-milk"),
       acid: requireAccent("lemons limes"),
       side: allowMain(SAVOURY_BREAD),
     },
@@ -54,7 +69,7 @@ export const DAIRY_DISHES = defineDishes({ meal: "snack", type: "recipe", kind: 
     minutes: 245,
     title: "Thick, salted {yogurt} dip[ with {topping+side:name}]",
     slots: {
-      yogurt: requireMain("yogurt greek-yogurt"),
+      yogurt: requireBatch("yogurt greek-yogurt"),
       topping: allowAccent("pesto zaatar harissa"),
       side: allowMain([FLATBREADS, SAVOURY_BREAD, "crackers"]),
     },
@@ -71,7 +86,7 @@ export const DAIRY_DISHES = defineDishes({ meal: "snack", type: "recipe", kind: 
     minutes: 185,
     title: "Icy {fruit+yogurt} shards",
     slots: {
-      yogurt: requireMain("flavored-yogurt"),
+      yogurt: requireBatch("flavored-yogurt"),
       fruit: allowMain(SOFT_FRUIT),
       crunch: allowAccent(["granola chocolate-chips", NUTS]),
     },
@@ -121,6 +136,25 @@ export const DAIRY_DISHES = defineDishes({ meal: "snack", type: "recipe", kind: 
       `${HOT_OVEN} {veg:chunk}. Toss {veg} in a baking dish with ${EXTRA_OIL}[, {herbs}] and salt.`,
       "Roast for {veg:roast}, until tender. {cheese:cut}.",
       `Cover with {cheese} and bake for 5 more minutes, until bubbling. ${SERVE_WITH_SIDE}`,
+    ],
+  },
+  {
+    id: "egg-squares",
+    meal: "lunch",
+    kind: "bake",
+    cuisine: "Australian",
+    minutes: 40,
+    title: "Big-batch {veg} and egg squares",
+    slots: {
+      eggs: requireBatch("eggs"),
+      veg: requireMain(["spinach", PAN_VEGETABLES]),
+      cheese: requireAccent([MELTING_CHEESE, "feta"]),
+      meat: allowMain("@bacon ham"),
+    },
+    steps: [
+      `${MODERATE_OVEN} {veg+meat:cut}. Fry {meat+veg} in ${OIL} over a medium-high heat for {meat+veg:fry}, until any liquid has gone.`,
+      "{cheese:cut}. Beat {eggs} with a good pinch of salt. Stir in {cheese} and everything from the pan, then pour into a lined tin, about 3 cm deep.",
+      "Bake for 25 minutes, until firm in the middle, and cut into squares. Chill any spare ones and eat within three days.",
     ],
   },
 ]);

@@ -1,4 +1,11 @@
-import { allowAccent, allowMain, defineDishes, requireAccent, requireMain } from "../defineDishes";
+import {
+  allowAccent,
+  allowMain,
+  defineDishes,
+  requireAccent,
+  requireBatch,
+  requireMain,
+} from "../defineDishes";
 import {
   BAKING_FRUIT,
   BUTTER,
@@ -177,7 +184,7 @@ export const DESSERT_DISHES = defineDishes({ meal: "dessert", type: "recipe", ki
     minutes: 185,
     title: "Frosty {fruit} slush",
     slots: {
-      fruit: requireMain("@melon kiwis papaya mangoes lychees dragon-fruit"),
+      fruit: requireBatch("@melon kiwis papaya mangoes lychees dragon-fruit"),
       citrus: allowAccent("@sour-citrus"),
       sweet: allowAccent(SWEETENERS),
     },

@@ -47,7 +47,7 @@ export const EGG_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "
       side: allowMain(SAVOURY_BREAD),
     },
     steps: [
-      `{veg+meat:cut}. Fry {meat+veg} in ${OIL} in an ovenproof pan over a medium-high heat for {meat+veg:fry}.`,
+      `{veg+meat:cut}. Fry {meat+veg} in ${OIL} in an ovenproof pan over a medium-high heat for {meat+veg:fry}, until any liquid has gone.`,
       "{herb+cheese:cut}. Beat {eggs} with [{herb} and ]a pinch of salt, pour into the pan and cook on low for 6 minutes, until the edges set.",
       `[Scatter over {cheese}.] Slide under a hot grill for 4 minutes, until puffed, golden and set in the middle. Cut into wedges. ${SERVE_WITH_SIDE}`,
     ],
@@ -217,7 +217,7 @@ export const EGG_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "
       side: allowMain(SAVOURY_BREAD),
     },
     steps: [
-      `${MODERATE_OVEN} {veg+meat:cut}. Fry {meat+veg} in ${OIL} over a medium-high heat for {meat+veg:fry}, then tip into an oiled baking dish.`,
+      `${MODERATE_OVEN} {veg+meat:cut}. Fry {meat+veg} in ${OIL} over a medium-high heat for {meat+veg:fry}, until any liquid has gone. Tip into an oiled baking dish.`,
       "{cheese:cut}. Whisk {eggs} with {dairy=100 ml} and a pinch of salt, stir in {cheese} and pour into the dish.",
       `Bake for 30 minutes, until golden and set in the middle. ${SERVE_WITH_SIDE}`,
     ],

@@ -1,5 +1,6 @@
 import type { Dish } from "../types";
 import { BAKED_DISHES } from "./bakes";
+import { BRAISED_DISHES } from "./braises";
 import { BREAKFAST_DISHES } from "./breakfasts";
 import { COLD_PLATE_DISHES } from "./coldPlates";
 import { COLD_SALAD_DISHES } from "./coldSalads";
@@ -33,6 +34,7 @@ import { WRAP_DISHES } from "./wraps";
 
 export const DISHES: readonly Dish[] = [
   ...BAKED_DISHES,
+  ...BRAISED_DISHES,
   ...BREAKFAST_DISHES,
   ...COLD_PLATE_DISHES,
   ...COLD_SALAD_DISHES,

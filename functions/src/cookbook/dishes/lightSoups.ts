@@ -1,4 +1,11 @@
-import { allowAccent, allowMain, defineDishes, requireAccent, requireMain } from "../defineDishes";
+import {
+  allowAccent,
+  allowMain,
+  defineDishes,
+  requireAccent,
+  requireBatch,
+  requireMain,
+} from "../defineDishes";
 import {
   BULB_ONIONS,
   BUTTER,
@@ -30,7 +37,7 @@ export const LIGHT_SOUP_DISHES = defineDishes({ meal: "lunch", type: "recipe", k
     minutes: 40,
     title: "Oven-roasted {veg} soup",
     slots: {
-      veg: requireMain("tomatoes cherry-tomatoes bell-peppers", 2),
+      veg: requireBatch("tomatoes cherry-tomatoes bell-peppers", 2),
       onion: requireAccent(BULB_ONIONS),
       garlic: allowAccent("garlic"),
       cream: allowAccent(COOKING_CREAM),

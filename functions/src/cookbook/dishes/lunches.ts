@@ -168,7 +168,7 @@ export const LUNCH_DISHES = defineDishes({ meal: "lunch", type: "recipe", kind: 
     },
     steps: [
       "[Boil {eggs=1} for 9 minutes, then cool, peel and halve.] {bread:heat} until golden.",
-      "{topping+spread:raw}. Pile {spread} onto {bread} and press down with a fork.",
+      "{topping+spread:raw}. Spread {spread} thickly over {bread} with a fork.",
       "[Top with {topping+eggs}.] Finish with a drizzle of oil and a pinch of salt.",
     ],
   },

@@ -111,4 +111,23 @@ export const PULSE_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind:
       `Ladle {beans} into bowls. ${SERVE_WITH_SIDE}`,
     ],
   },
+  {
+    id: "bean-tostadas",
+    kind: "wrap",
+    cuisine: "Mexican",
+    minutes: 20,
+    title: "Crisp {wraps:name} with {beans:name} and {topping:name}",
+    slots: {
+      beans: requireMain("refried-beans black-beans pinto-beans"),
+      wraps: requireMain("corn-tortillas tortillas"),
+      topping: requireMain("avocados salsa @tomato guacamole"),
+      cheese: allowMain("queso-fresco feta"),
+      cream: allowAccent("sour-cream creme-fraiche"),
+    },
+    steps: [
+      "Brush {wraps} with oil and fry one at a time over a medium-high heat for 2 minutes a side, until crisp.",
+      "{beans+topping+cheese:cut}. Warm {beans} with a splash of water and a pinch of salt for 5 minutes, mashing, until steaming hot.",
+      "Spread over {wraps} and top with {topping+cheese}[, then {cream}].",
+    ],
+  },
 ]);

@@ -1,4 +1,11 @@
-import { allowAccent, allowMain, defineDishes, requireAccent, requireMain } from "../defineDishes";
+import {
+  allowAccent,
+  allowMain,
+  defineDishes,
+  requireAccent,
+  requireBatch,
+  requireMain,
+} from "../defineDishes";
 import {
   BUTTER,
   CARROTS,
@@ -37,7 +44,7 @@ export const SIDE_DISHES = defineDishes({ meal: "side", type: "recipe", kind: "v
     minutes: 20,
     title: "Caramelised roast {veg:name}",
     slots: {
-      veg: requireMain(
+      veg: requireBatch(
         [
           ROASTING_VEGETABLES,
           "@root @potato @onion eggplant radishes chayote jerusalem-artichokes",

@@ -1,4 +1,4 @@
-import { allowAccent, allowMain, defineDishes, requireMain } from "../defineDishes";
+import { allowAccent, allowMain, defineDishes, requireBatch, requireMain } from "../defineDishes";
 import {
   BULB_ONIONS,
   CARROTS,
@@ -73,9 +73,9 @@ export const SIMPLE_PROTEIN_DISHES = defineDishes(
       id: "crisped-protein",
       cuisine: "Home",
       minutes: 10,
-      title: "Pan-crisped {star:name}[ with {veg:name}]",
+      title: "Pan-crisped {main:name}[ with {veg:name}]",
       slots: {
-        star: requireMain([
+        main: requireMain([
           TOFU,
           "@bacon @cooked-sausage @cooked-meat @grilling-cheese @deli-meat black-pudding chickpeas cooked-potatoes",
         ]),
@@ -90,8 +90,8 @@ export const SIMPLE_PROTEIN_DISHES = defineDishes(
         side: allowMain([SAVOURY_BREAD, FLATBREADS]),
       },
       steps: [
-        `{veg+star:cut}. Heat ${OIL} in a wide pan over a medium-high heat.`,
-        "Fry {star} for {star:fry}, turning once or twice, until crisp at the edges and hot right through.",
+        `{veg+main:cut}. Heat ${OIL} in a wide pan over a medium-high heat.`,
+        "Fry {main} for {main:fry}, turning once or twice, until crisp at the edges and hot right through.",
         "[Add {veg} with a splash of water and cook for {veg:fry}.] Taste before adding salt, and serve hot[ with {side}].",
       ],
     },
@@ -164,7 +164,7 @@ export const SIMPLE_PROTEIN_DISHES = defineDishes(
       cuisine: "Home",
       minutes: 15,
       title: "A batch of boiled {eggs:name}",
-      slots: { eggs: requireMain("eggs") },
+      slots: { eggs: requireBatch("eggs") },
       steps: [
         "Lower {eggs} into a pan of boiling water and simmer for 10 minutes.",
         "Drain and cool under cold running water for 2 minutes.",

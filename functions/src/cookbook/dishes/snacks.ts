@@ -1,4 +1,11 @@
-import { allowAccent, allowMain, defineDishes, requireAccent, requireMain } from "../defineDishes";
+import {
+  allowAccent,
+  allowMain,
+  defineDishes,
+  requireAccent,
+  requireBatch,
+  requireMain,
+} from "../defineDishes";
 import { BUTTER, DARK_BEANS, FLATBREADS, MELTING_CHEESE, SAVOURY_BREAD } from "./foodGroups";
 import {
   COOK_SIDE,
@@ -36,7 +43,7 @@ export const SNACK_DISHES = defineDishes({ meal: "snack", type: "recipe", kind: 
     minutes: 15,
     title: "Crunchy {bread} bites",
     slots: {
-      bread: requireMain([SAVOURY_BREAD, "@roll @flatbread"]),
+      bread: requireBatch([SAVOURY_BREAD, "@roll @flatbread"]),
       flavour: allowAccent("dried-herbs dried-oregano paprika zaatar garlic-powder"),
       dip: allowMain("@dip"),
     },
@@ -92,7 +99,7 @@ export const SNACK_DISHES = defineDishes({ meal: "snack", type: "recipe", kind: 
     cuisine: "Italian",
     minutes: 10,
     title: "Lacy {cheese} thins",
-    slots: { cheese: requireMain("@hard-cheese @melting-cheese -mozzarella -vegan-cheese") },
+    slots: { cheese: requireBatch("@hard-cheese @melting-cheese -mozzarella -vegan-cheese") },
     steps: [
       `${HOT_OVEN} Line a tray with baking paper. {cheese:cut}.`,
       "Set small, flat heaps of {cheese} well apart on the tray. Bake for 6 minutes, until lacy and golden.",
@@ -107,7 +114,7 @@ export const SNACK_DISHES = defineDishes({ meal: "snack", type: "recipe", kind: 
     minutes: 5,
     title: "Sizzled {herb} oil[ with {side:name}]",
     slots: {
-      herb: requireMain("@soft-herb green-onions", 2),
+      herb: requireBatch("@soft-herb green-onions", 2),
       aromatic: allowAccent("ginger garlic"),
       side: allowMain([SAVOURY_BREAD, FLATBREADS]),
     },
@@ -159,12 +166,12 @@ export const SNACK_DISHES = defineDishes({ meal: "snack", type: "recipe", kind: 
     minutes: 15,
     title: "Charred {veg} relish",
     slots: {
-      veg: requireMain("chili-peppers jalapenos green-onions tomatillos", 2),
+      veg: requireBatch("chili-peppers jalapenos green-onions tomatillos", 2),
       citrus: allowAccent("@sour-citrus"),
       herb: allowAccent("cilantro"),
     },
     steps: [
-      "Trim and rinse {veg}. Cook whole in a dry pan over a high heat for 8 minutes, turning, until soft and blackened in spots.",
+      "{veg:whole}. Trim and rinse {veg}. Cook whole in a dry pan over a high heat for 8 minutes, turning, until soft and blackened in spots.",
       `Chop finely[ with {herb}] and stir in ${DRESS_WITH_CITRUS}.`,
       "Spoon a little over anything savoury. Keep the rest in the fridge and use within three days.",
     ],

@@ -136,9 +136,9 @@ export const SOUP_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
     id: "chowder",
     cuisine: "American",
     minutes: 30,
-    title: "{star+bacon} chowder",
+    title: "{main+bacon} chowder",
     slots: {
-      star: requireMain([CORN, FISH_FILLETS, "smoked-fish"]),
+      main: requireMain([CORN, FISH_FILLETS, "smoked-fish"]),
       potato: requireMain(WHITE_POTATOES),
       milk: requireMain(SAVOURY_MILK),
       onion: allowAccent([ONIONS, "celery"]),
@@ -149,7 +149,7 @@ export const SOUP_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
     steps: [
       `{potato+onion+bacon:dice}. Fry in ${OIL} in a deep pan over a medium heat for 5 minutes.`,
       "Add {=125 ml} water, cover and simmer for 10 minutes, until soft. Pour in {milk=250 ml} and crush some of {potato} to thicken.",
-      `[{star:cut}, add|Add {star}] and simmer very gently for {star:boil}, until cooked through. Season with salt. ${FINISH_WITH_HERB} ${SERVE_WITH_SIDE}`,
+      `[{main:cut}, add|Add {main}] and simmer very gently for {main:boil}, until cooked through. Season with salt. ${FINISH_WITH_HERB} ${SERVE_WITH_SIDE}`,
     ],
   },
   {

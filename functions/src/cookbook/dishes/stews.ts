@@ -219,9 +219,9 @@ export const STEW_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
     id: "wine-braise",
     cuisine: "French",
     minutes: 35,
-    title: "{star:name} braised in {wine:name}",
+    title: "{main:name} braised in {wine:name}",
     slots: {
-      star: requireMain([CHICKEN_PIECES, CHICKEN, SAUSAGES, "stewing-beef short-ribs"]),
+      main: requireMain([CHICKEN_PIECES, CHICKEN, SAUSAGES, "stewing-beef short-ribs"]),
       wine: requireMain("white-wine red-wine hard-cider"),
       veg: requireMain([ONIONS, "mushrooms carrots"], 3),
       bacon: allowAccent("@bacon"),
@@ -229,8 +229,8 @@ export const STEW_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
       side: allowMain([SAVOURY_BREAD, "mashed-potatoes"]),
     },
     steps: [
-      `{veg+bacon:cut}. {star:chunk}. Brown {star} in ${OIL} over a medium-high heat for 6 minutes, then add {veg+bacon} for 5 minutes.`,
-      "Pour in {wine=150 ml} and boil for 2 minutes. Add [{herbs}, ]salt and {=75 ml} water, cover and simmer on low for {star:boil}, until cooked through.",
+      `{veg+bacon:cut}. {main:chunk}. Brown {main} in ${OIL} over a medium-high heat for 6 minutes, then add {veg+bacon} for 5 minutes.`,
+      "Pour in {wine=150 ml} and boil for 2 minutes. Add [{herbs}, ]salt and {=75 ml} water, cover and simmer on low for {main:boil}, until cooked through.",
       `Uncover and bubble for 5 minutes, until the sauce is glossy. ${HEAT_SIDE} ${SERVE_WITH_SIDE}`,
     ],
   },

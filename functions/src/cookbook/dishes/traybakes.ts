@@ -74,7 +74,7 @@ export const TRAYBAKE_DISHES = defineDishes({ meal: "dinner", type: "recipe", ki
     minutes: 35,
     title: "Golden {protein:name} with roast {veg:name}",
     slots: {
-      protein: requireMain("halloumi paneer chickpeas tofu"),
+      protein: requireMain("halloumi paneer chickpeas tofu tempeh"),
       veg: requireMain([ROASTING_VEGETABLES, "eggplant"], 3),
       spice: allowAccent(WARM_SPICES),
       sauce: allowAccent("hummus tzatziki @plain-yogurt"),
@@ -197,16 +197,16 @@ export const TRAYBAKE_DISHES = defineDishes({ meal: "dinner", type: "recipe", ki
     id: "oven-supper",
     cuisine: "British",
     minutes: 25,
-    title: "Oven-baked {star:label}[ with {potato+veg:name}]",
+    title: "Oven-baked {main:label}[ with {potato+veg:name}]",
     slots: {
-      star: requireMain("fish-cakes breaded-chicken fish-sticks kebabs"),
+      main: requireMain("fish-cakes breaded-chicken fish-sticks kebabs"),
       potato: allowMain("@potato"),
       veg: allowMain([GREEN_VEGETABLES, CORN]),
       sauce: allowAccent([MAYONNAISE, "ketchup sweet-chili-sauce"]),
     },
     steps: [
       `${HOT_OVEN} [{potato:chunk}, toss with a little oil and salt, and roast on a large tray for 15 minutes.|Lightly oil a tray.]`,
-      "Put {star} on the tray and bake for {star:roast}, or as the pack says, turning once. {veg:chunk}. [Meanwhile, boil {veg} for {veg:boil}.]",
+      "Put {main} on the tray and bake for {main:roast}, or as the pack says, turning once. {veg:chunk}. [Meanwhile, boil {veg} for {veg:boil}.]",
       "Cut into the thickest piece to check that it is cooked through, then serve[ with {sauce}].",
     ],
   },

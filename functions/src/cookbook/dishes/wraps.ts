@@ -57,7 +57,11 @@ export const WRAP_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
     minutes: 20,
     title: "{filling} tacos with {topping:name}",
     slots: {
-      filling: requireMain([MINCE, "@cooked-meat black-beans pinto-beans"]),
+      filling: requireMain([
+        MINCE,
+        CHICKEN,
+        "@cooked-meat steak beef fresh-chorizo black-beans pinto-beans",
+      ]),
       wraps: requireMain(TACO_SHELLS),
       topping: requireMain(["salsa @tomato avocados guacamole", CRISP_LETTUCE], 2),
       spice: allowAccent(SMOKY_SPICES),
@@ -103,7 +107,7 @@ export const WRAP_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: 
       dip: allowAccent("salsa guacamole sour-cream"),
     },
     steps: [
-      `{veg+filling+cheese:cut}. Fry {veg+filling} in ${OIL} over a medium-high heat for {veg+filling:fry}.`,
+      `{veg+filling+cheese:cut}. Fry {veg+filling} in ${OIL} over a medium-high heat for {veg+filling:fry}, until any liquid has gone.`,
       "Lay out {wraps=2}. Cover half of each with the filling and {cheese}, then fold over.",
       "Cook in the wiped pan over a medium heat for 2 minutes a side, until crisp and melted. Cut into wedges[ and serve with {dip}].",
     ],

@@ -1,6 +1,7 @@
 import type { Food } from "@/domain/foods";
-import { selectFoodIds } from "../slots";
+import { getCookbookFood, selectFoodIds } from "../slots";
 import { countPieces } from "../text/amounts";
+import type { Ingredient } from "../types";
 import { CUPBOARD_PROFILES } from "./cupboard";
 import { FRUIT_PROFILES } from "./fruit";
 import { PROTEIN_PROFILES } from "./proteins";
@@ -37,9 +38,16 @@ export function isCountable(food: Food): boolean {
   return countPieces(getProfile(food).amount, 1) !== null;
 }
 
-/** Returns "" when `food` needs no preparation in that style. "cook" is `start` or `heat`. */
-export function getInstruction(food: Food, style: InstructionStyle): string {
-  const profile = getProfile(food);
+/** Returns the food whose instructions suit the item: "Grated cheddar" needs no grating. */
+function getPreparedFood({ entry, food }: Ingredient): Food {
+  if (food.role !== "melting-cheese" && food.role !== "hard-cheese") return food;
+  if (/grated|shredded/i.test(entry.name)) return getCookbookFood("shredded-cheese");
+  return /slice/i.test(`${entry.name} ${entry.quantity}`) ? getCookbookFood("sliced-cheese") : food;
+}
+
+/** Returns "" when `ingredient` needs no preparation in that style. "cook" is `start` or `heat`. */
+export function getInstruction(ingredient: Ingredient, style: InstructionStyle): string {
+  const profile = getProfile(getPreparedFood(ingredient));
   if (style === "cook") return profile.start ?? profile.heat ?? "";
   const defaultsToCut = style === "dice" || style === "chunk" || style === "raw";
   return profile[style] ?? (defaultsToCut ? profile.cut : undefined) ?? "";

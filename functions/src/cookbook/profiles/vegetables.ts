@@ -37,7 +37,7 @@ export const VEGETABLE_PROFILES: ProfileRow[] = [
   ["@tomato", { fry: 4, boil: 10, roast: 20 }],
   ["cherry-tomatoes", { amount: "100 g", cut: "halve *", dice: "quarter *", raw: "halve *" }],
   ["cherry-tomatoes", { chunk: "", fry: 3, roast: 15 }],
-  ["tomatillos", { cut: "husk, rinse and halve *", roast: 15 }],
+  ["tomatillos", { cut: "husk, rinse and halve *", whole: "husk *", roast: 15 }],
   ["@mushroom", { cut: "slice *", dice: "chop *", chunk: "halve *", fry: 6, boil: 8, roast: 20 }],
   ["oyster-mushrooms", { cut: "tear up *", chunk: "tear up *", fry: 5, roast: 15 }],
 

@@ -22,7 +22,7 @@ const UNUSABLE_ALIASES = new Set(
 const UNBRANDED_NAMES = new Map([["quorn", "vegetarian meat"]]);
 
 const PROPER_NOUNS =
-  /\b(?:greek|swiss|brussels|english|french|italian|thai|chinese|polish|spanish|american|vienna|parma|serrano|dijon|caesar|jerusalem|monterey|worcester|quorn|marmite|vegemite|nutella|tabasco|boursin|babybel)/g;
+  /\b(?:greek|swiss|brussels|english|french|italian|thai|chinese|polish|spanish|american|mexican|vienna|parma|serrano|dijon|caesar|jerusalem|monterey|worcester|quorn|marmite|vegemite|nutella|tabasco|boursin|babybel)/g;
 
 /** Words for a food's form or cut, which a title leaves out. */
 const LEADING_QUALIFIERS =
@@ -45,6 +45,8 @@ function formatName(name: string): string {
     .replace(/\bchili\b/, "chilli")
     .replace("canned", "tinned")
     .replace("flavored", "flavoured")
+    .replace("yogurt", "yoghurt")
+    .replace(/^(?:low-fat|semi-skimmed|skim|skimmed) (?=milk)/, "")
     .replace("lambs ", "lamb's ")
     .replace("shepherds", "shepherd's")
     .replace(/^goat (?=cheese|milk)/, "goat's ")

@@ -2,6 +2,7 @@ import { getPortionsLeftAfterDish, isKindOf } from "@/domain/foods";
 import { parseQuantity } from "@/domain/foods/quantity";
 import { getCookingMinutes, getInstruction, getProfile, isCountable } from "../profiles";
 import { isCookingMethod, isInstructionStyle, type InstructionStyle } from "../profiles/types";
+import { isOversized } from "../surplus";
 import type { Assignment, Dish, Ingredient, SlotFill } from "../types";
 import {
   countPieces,
@@ -27,7 +28,7 @@ const SENTENCE_START = /(?:^|\. )\p{Ll}/gu;
 function listFills({ slotKeys, style }: Placeholder, assignment: Assignment): SlotFill[] {
   const fills = slotKeys.flatMap((key) => assignment.filter(({ slot }) => slot.key === key));
   if (!isInstructionStyle(style)) return fills;
-  return fills.filter(({ ingredient }) => getInstruction(ingredient.food, style) !== "");
+  return fills.filter(({ ingredient }) => getInstruction(ingredient, style) !== "");
 }
 
 function inflectLabel(label: string, pieceCount: number | null): string {
@@ -69,7 +70,7 @@ function needsMeasure(
   return hasSurplus || countPieces(amount, servings) === null;
 }
 
-/** The first mention of a kept item gives its amount. Every other mention is "the <noun>". */
+/** The first mention of a kept or oversized item gives its amount. Any other is "the <noun>". */
 function mentionFill(fill: SlotFill, placeholder: Placeholder, context: StepContext): string {
   const { assignment, servings, nounsByFill } = context;
   const { ingredient, isUsedUp } = fill;
@@ -77,7 +78,7 @@ function mentionFill(fill: SlotFill, placeholder: Placeholder, context: StepCont
   if (earlierNoun) return `the ${abbreviateNoun(earlierNoun, fill, assignment)}`;
 
   const amount = getAmount(fill, placeholder);
-  if (!isUsedUp) {
+  if (!isUsedUp || isOversized(fill, servings)) {
     nounsByFill.set(fill, inflectLabel(ingredient.label, countPieces(amount, servings)));
     return formatFoodAmount(ingredient.label, amount, servings);
   }
@@ -103,7 +104,7 @@ function renderInstructions(
 ): string {
   const fillsByInstruction = new Map<string, SlotFill[]>();
   for (const fill of listFills(placeholder, context.assignment)) {
-    const instruction = getInstruction(fill.ingredient.food, style);
+    const instruction = getInstruction(fill.ingredient, style);
     fillsByInstruction.set(instruction, [...(fillsByInstruction.get(instruction) ?? []), fill]);
   }
   const clauses = [...fillsByInstruction].map(([instruction, fills]) =>
@@ -128,7 +129,7 @@ function renderPlaceholder(placeholder: Placeholder, context: StepContext): stri
 }
 
 /** Removes the sentences that rendered as nothing, and capitalises the others. */
-function tidySentences(text: string): string {
+function normalizeSentences(text: string): string {
   return text
     .replace(EMPTY_SENTENCE, "")
     .replace(/\s+/g, " ")
@@ -142,7 +143,7 @@ export function renderSteps(dish: Dish, assignment: Assignment, servings: number
     placeholder.slotKeys.length === 0 || listFills(placeholder, assignment).length > 0;
   return dish.steps.map((step) => {
     const template = resolveSections(step, hasContent);
-    return tidySentences(
+    return normalizeSentences(
       replacePlaceholders(template, (placeholder) => renderPlaceholder(placeholder, context)),
     );
   });

@@ -26,6 +26,8 @@ function getTitleName(food: Food, label: string, style: Placeholder["style"]): s
   if (style === "label") return label;
   const shortName = shortenLabel(label);
   if (style !== "name") return toSingular(shortName);
+  // Avocado is a mass noun in a title: "toast with avocado".
+  if (food.role === "avocado") return toSingular(shortName);
   const takesPlural = food.category === "produce" && food.name.endsWith("s") && isCountable(food);
   return takesPlural ? toPlural(shortName) : shortName;
 }
