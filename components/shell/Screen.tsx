@@ -29,7 +29,11 @@ export function Screen({ header, isScrollable = true, footer, children }: Screen
       {header}
       <View style={styles.body}>
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
         ) : (
