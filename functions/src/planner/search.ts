@@ -13,9 +13,9 @@ const SEED = 20_260_601;
 const ITERATION_COUNT = 1000;
 const MAX_CLEARED_NIGHTS = 4;
 /** Options tried for each cleared night. */
-const OPTION_SAMPLE_SIZE = 16;
+const OPTION_SAMPLE_SIZE = 24;
 const SKIP_PROBABILITY = 0.12;
-const START_TEMPERATURE = 0.2;
+const START_TEMPERATURE = 0.3;
 const END_TEMPERATURE = 0.005;
 
 interface SearchProblem {
