@@ -19,6 +19,9 @@ const isNonIngredientWord = createWordTest(`
   seeds skewers kebabs smoothie snacks sole spread sprinkles stuffing sweets vegetables veg veggies
   vinaigrette pancakes crepes croutons custard milkshake lassi`);
 
+/** Normalised phrases for a part of the dish that is being cooked: "fluff the grains". */
+const BY_PRODUCT = /^(?:the grain|sized grain|natural sugar|\w+ pancake batter)$/;
+
 /** Usually a verb; a food only after a determiner or preposition: "serve on toast". */
 const isUsuallyVerb = createWordTest("toast roll wrap mince pickle chip crisps spice date");
 const isNounMarker = createWordTest("the a some each your favourite favorite of on onto with over");
@@ -38,6 +41,7 @@ function isIngredient(food: Food): boolean {
 function resolveMention(phrase: Phrase, words: readonly string[]): Food | undefined {
   const { food, text, start, end } = phrase;
   if (isNonIngredientWord(text)) return undefined;
+  if (BY_PRODUCT.test(`${words[start - 1]} ${text}`)) return undefined;
   if (isCutWord(text) && words[start - 1] === "into") return undefined;
   if (isUsuallyVerb(text) && !isNounMarker(words[start - 1])) return undefined;
   if (isSometimesVerb(text) && isObjectMarker(words[end])) return undefined;

@@ -5,6 +5,7 @@ export { resolvePantry } from "./resolvePantry";
 export { isReadyToEat, listSafetyNotes } from "./safety";
 export { acceptsFood, getSlotPurchase } from "./slots";
 export { isOversized } from "./surplus";
+export { sumStatedMinutes } from "./text/amounts";
 export { findStrayFoods, isMentioned } from "./text/mentions";
 export { matchesTitle, renderSuggestionTitle, renderTitle } from "./text/titles";
 export type * from "./types";

@@ -36,6 +36,16 @@ describe("raw food", () => {
     expect(checkProposal("recipe", ["Salmon", "Rice"], steps)).toBe("raw-food-not-cooked");
   });
 
+  test("may be named by its cut", () => {
+    const steps = ["Season the thighs.", "Grill for 12 mins per side.", "Rest the chicken."];
+    expect(checkProposal("recipe", ["Chicken thighs"], steps)).toBeNull();
+  });
+
+  test("may not be poultry that is cooked for a minute", () => {
+    const steps = ["Season the chicken.", "Fry for 1 minute.", "Slice and serve."];
+    expect(checkProposal("recipe", ["Chicken breasts"], steps)).toBe("short-cooking-time");
+  });
+
   test("may be added in a step that states only its doneness", () => {
     const steps = [
       "Chop the tomatoes.",
@@ -48,6 +58,7 @@ describe("raw food", () => {
 
 test.each([
   "Serve while still pink in the middle.",
+  "Leave the centre raw.",
   "Serve it medium-rare.",
   "Rinse the chicken under the tap.",
   "Leave at room temperature overnight.",
@@ -59,6 +70,8 @@ test.each([
 
 test.each([
   ["Slice the tomatoes, which are safe for coeliacs.", "allergen-claim"],
+  ["Salt the tomatoes to bring out their natural sugars.", null],
+  ["Toast the tomatoes briefly.", "cooking-in-combo"],
   ["Put the tomatoes in the oven.", "cooking-in-combo"],
   ["Slice the tomatoes; there is no need to cook them.", null],
 ])("the combo step %j gives %s", (step, expected) => {

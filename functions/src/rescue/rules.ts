@@ -1,6 +1,12 @@
 /** The rules that every recipe and combo must meet, whoever wrote it. */
 import { findFood, findFoodMentions, type Food } from "@/domain/foods";
 import { findStrayFoods, isMentioned, isReadyToEat, type Dish, type Ingredient } from "../cookbook";
+import {
+  hasShortCookingTime,
+  hasUncookedRawFood,
+  hasUnsafeAdvice,
+  isCookingStep,
+} from "./cookingRules";
 import { isHomemade } from "./homemadeFoods";
 
 export interface Proposal {
@@ -18,22 +24,6 @@ const STEP_LENGTH = { min: 10, max: 360 };
 const NON_RECIPE_TEXT = /:\/\/|\w\.[a-z]{2,}\b|[<>{}[\]*#@`\p{Cc}]|\bi\d+\b/u;
 const ALLERGEN_CLAIM =
   /\b(?:gluten|wheat|dairy|(?:pea)?nut|egg|soy)[ -](?:free|friendly|safe)|\ballerg|\bco?eliac/i;
-const COOKING_VERB =
-  /\b(?:bake|boil|braise|cook|fry|grill|heat|microwave|oven|poach|preheat|reheat|roast|saut[eé]|scramble|sear|simmer|steam)(?![a-z])/i;
-/** Phrases that contain a cooking verb but do not ask for cooking. */
-const NON_COOKING_PHRASE =
-  /\b(?:no[ -](?:need to )?(?:cook|bake|heat)|pot roast|roast (?:chicken|turkey|beef|pork|lamb|potato))/gi;
-
-/** Shows that a step cooks, though it has no cooking verb: "cover until the eggs are set". */
-const DONENESS_TEST = /\buntil\b[^.]*\b(?:set|opaque|cooked|scrambled|no longer pink)\b/i;
-
-const UNSAFE_ADVICE_PATTERNS = [
-  /\brare\b|\b(?:still|slightly|a little) (?:pink|translucent)\b/i,
-  /\b(?:with|over) (?:a|the) raw\b|\brunny yolk|\byolks? (?:\w+ ){0,2}runny/i,
-  /\b(?:rinse|wash) (?:the )?(?:raw )?(?:chicken|turkey|duck|pork|beef|lamb|meat)(?!'s| tomato)\b/i,
-  /\bmou?ldy\b|\b(?:any|off the) mou?ld\b/i,
-  /\b(?:room temperature|the counter)\b[^.]*\b(?:overnight|hours)|\b(?:overnight|hours) (?:at room temperature|on the counter)/i,
-];
 
 /** Captures a side dish that the steps did not make: "serve with a green salad". */
 const SIDE_DISH = /\bserve\b[^.,;]*?\b(?:with|over|alongside) (?!the\b)([^.,;]+)/gi;
@@ -62,20 +52,6 @@ function hasStrayFood(proposal: Proposal): boolean {
   );
 }
 
-function isCookingStep(step: string): boolean {
-  return COOKING_VERB.test(step.replace(NON_COOKING_PHRASE, ""));
-}
-
-/** Returns true when a raw risky food is first named after the last step that uses heat. */
-function hasUncookedRawFood({ steps, ingredients }: Proposal): boolean {
-  const lastIndex = steps.findLastIndex((step) => isCookingStep(step) || DONENESS_TEST.test(step));
-  const cookedText = steps.slice(0, lastIndex + 1).join(" ");
-  return ingredients.some(
-    (ingredient) =>
-      ingredient.food.risk?.startsWith("raw-") && !isMentioned(ingredient, cookedText),
-  );
-}
-
 /** Each test returns true when the proposal breaks the rule. */
 const VIOLATION_TESTS: Record<string, (proposal: Proposal) => boolean> = {
   "step-count": ({ type, steps }) =>
@@ -92,8 +68,8 @@ const VIOLATION_TESTS: Record<string, (proposal: Proposal) => boolean> = {
     type === "combo" && !ingredients.every(({ food }) => isReadyToEat(food)),
   "cooking-in-combo": ({ type, steps }) => type === "combo" && steps.some(isCookingStep),
   "raw-food-not-cooked": hasUncookedRawFood,
-  "unsafe-advice": (proposal) =>
-    UNSAFE_ADVICE_PATTERNS.some((pattern) => pattern.test(getFullText(proposal))),
+  "short-cooking-time": hasShortCookingTime,
+  "unsafe-advice": (proposal) => hasUnsafeAdvice(getFullText(proposal)),
 };
 
 /** Returns the name of the first rule that `proposal` breaks, or null when it meets them all. */

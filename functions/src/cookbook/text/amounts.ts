@@ -92,7 +92,9 @@ export function formatDuration(minutes: number): string {
 /** Sums the durations that `text` states. A time "a side" counts twice. */
 export function sumStatedMinutes(text: string): number {
   let total = 0;
-  for (const match of text.matchAll(/(\d+)(½)? (?:more )?(minute|hour)s?( a side)?/g)) {
+  for (const match of text.matchAll(
+    /(\d+)(½)? (?:more )?(minute|min|hour)s?\b( (?:a|per|(?:on )?each) side)?/g,
+  )) {
     const [, whole, half, unit, perSide] = match;
     const value = Number(whole) + (half ? 0.5 : 0);
     total += value * (unit === "hour" ? MINUTES_PER_HOUR : 1) * (perSide ? 2 : 1);

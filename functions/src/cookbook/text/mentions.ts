@@ -1,10 +1,13 @@
 /** Compares the foods that recipe text names with the recipe's ingredients. */
 import { findFoodMentions, isKindOf, type Food } from "@/domain/foods";
-import { toWords } from "@/domain/foods/words";
+import { createWordTest, toWords } from "@/domain/foods/words";
 import type { Ingredient } from "../types";
 import { shortenLabel } from "./names";
 
 const STAPLE_IDS = new Set(["salt", "oil", "olive-oil", "water"]);
+
+/** A cut by which steps may call a meat or fish: "the thighs". */
+const isCutName = createWordTest("breast chop cutlet fillet thigh");
 
 /** Catalogue foods that a cook takes from another food. */
 const SOURCE_IDS_BY_PART_ID = new Map([
@@ -43,6 +46,7 @@ export function findStrayFoods(
 export function isMentioned(ingredient: Ingredient, text: string): boolean {
   const words = new Set(toWords(text));
   if (toWords(shortenLabel(ingredient.label)).every((word) => words.has(word))) return true;
+  if (toWords(ingredient.label).some((word) => isCutName(word) && words.has(word))) return true;
   const readings = listReadings(ingredient);
   return findFoodMentions(text).some((mention) =>
     readings.some((reading) => refersTo(mention, reading)),
