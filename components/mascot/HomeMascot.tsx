@@ -4,12 +4,15 @@ import { StyleSheet, View } from "react-native";
 
 import { Touchable } from "@/components/ui/Touchable";
 import { useKitchen } from "@/context/KitchenContext";
+import { describeGrowth } from "@/domain/mascotGrowth";
 import { getMoodPrompt } from "@/domain/mascotMood";
 import { useEvolutionTrigger } from "@/hooks/mascot/useEvolutionTrigger";
 import { usePipAppearance } from "@/hooks/mascot/usePipAppearance";
 import { openItem } from "@/hooks/navigation";
 import { useClock, useToday } from "@/hooks/useClock";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useIsCompact } from "@/hooks/useIsCompact";
+import { useIsPro } from "@/hooks/useIsPro";
 import { useScanGate } from "@/hooks/useScanGate";
 import { spacing } from "@/styles/metrics";
 
@@ -29,6 +32,8 @@ export function HomeMascot() {
   const kitchen = useKitchen((wholeKitchen) => wholeKitchen);
   const appearance = usePipAppearance();
   const pipSizes = PIP_SIZES[useIsCompact() ? "compact" : "regular"];
+  const hasLargeText = useHasLargeText();
+  const growthCaption = describeGrowth(kitchen.mascot.feedPoints, appearance.stage, useIsPro());
   const { startScan } = useScanGate();
   const { mood, line, itemId } = useMemo(
     () => getMoodPrompt(kitchen, today, hour),
@@ -42,6 +47,7 @@ export function HomeMascot() {
       : { hint: "Opens the item", onPress: () => openItem(itemId) };
   const meter = (
     <Touchable
+      aria-label={`Growth: ${growthCaption}`}
       accessibilityHint="Opens Pip's stages and wardrobe"
       onPress={() => router.navigate("/mascot")}
       style={styles.meter}
@@ -50,13 +56,22 @@ export function HomeMascot() {
     </Touchable>
   );
 
-  if (kitchen.items.length === 0) {
+  const isEmpty = kitchen.items.length === 0;
+  const pip = (
+    <InteractivePip
+      {...appearance}
+      mood={mood}
+      size={isEmpty ? pipSizes.empty : pipSizes.stocked}
+    />
+  );
+
+  if (isEmpty || hasLargeText) {
     return (
       <View style={styles.column}>
         <View style={appearance.stage === 1 && styles.seedBubble}>
           <SpeechBubble line={line} tailEdge="bottom" {...bubbleAction} />
         </View>
-        <InteractivePip {...appearance} mood={mood} size={pipSizes.empty} />
+        {pip}
         <View style={{ width: PIP_SIZES.regular.empty }}>{meter}</View>
       </View>
     );
@@ -64,7 +79,7 @@ export function HomeMascot() {
 
   return (
     <View style={styles.row}>
-      <InteractivePip {...appearance} mood={mood} size={pipSizes.stocked} />
+      {pip}
       <View style={styles.details}>
         <SpeechBubble line={line} tailEdge="left" {...bubbleAction} />
         {meter}
@@ -76,7 +91,7 @@ export function HomeMascot() {
 const styles = StyleSheet.create({
   column: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.sm },
   // The Seed leaves the top of its canvas empty, so its bubble overlaps that area.
-  seedBubble: { zIndex: 1, marginBottom: -spacing.xl },
+  seedBubble: { zIndex: 1, maxWidth: "100%", marginBottom: -spacing.xl },
   row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
   details: { flex: 1, gap: spacing.sm },
   meter: { justifyContent: "center" },

@@ -7,7 +7,9 @@ import { Confetti } from "./Confetti";
 import { Sunburst } from "./Sunburst";
 
 const MAX_PIP_SIZE = 280;
-const PIP_HEIGHT_RATIO = 0.36;
+const MIN_PIP_SIZE = 120;
+/** Height of everything but Pip, when the dish title and the totals both take two lines. */
+const RESERVED_HEIGHT = 420;
 const BURST_RATIO = 1.28;
 const DETAILS_MIN_HEIGHT = 210;
 
@@ -22,7 +24,7 @@ interface PipSceneProps {
 /** The full-screen layout that feeding and evolution share. */
 export function PipScene({ hasConfetti, renderPip, children }: PipSceneProps) {
   const { height } = useWindowDimensions();
-  const size = Math.min(MAX_PIP_SIZE, Math.round(height * PIP_HEIGHT_RATIO));
+  const size = Math.min(MAX_PIP_SIZE, Math.max(MIN_PIP_SIZE, Math.round(height - RESERVED_HEIGHT)));
   const burstSize = size * BURST_RATIO;
 
   return (

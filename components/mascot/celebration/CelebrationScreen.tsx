@@ -1,14 +1,11 @@
 import { useFocusEffect, useLocalSearchParams } from "expo-router";
-import { useCallback, useEffect, useState } from "react";
-import { AccessibilityInfo } from "react-native";
+import { useCallback, useState } from "react";
 
 import { Screen } from "@/components/shell/Screen";
 import { Button } from "@/components/ui/Button";
 import { useKitchenStore } from "@/context/KitchenContext";
 import { findLatestMeal } from "@/domain/mascotMeals";
-import { formatCount } from "@/domain/text";
 import { returnToScreen } from "@/hooks/navigation";
-import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 import { FeedingScene } from "./FeedingScene";
 import { END_MS } from "./timing";
@@ -17,7 +14,6 @@ import { END_MS } from "./timing";
 export function CelebrationScreen() {
   const { rescueId, points } = useLocalSearchParams<{ rescueId?: string; points?: string }>();
   const store = useKitchenStore();
-  const formatAmount = useMoneyFormat();
   const [meal] = useState(() =>
     findLatestMeal(store.getState().kitchen, rescueId, Number(points), new Date()),
   );
@@ -28,14 +24,6 @@ export function CelebrationScreen() {
       return () => clearTimeout(timer);
     }, [meal]),
   );
-
-  useEffect(() => {
-    if (!meal) return;
-    const pointsEarned = formatCount(meal.pointsAfter - meal.pointsBefore, "point");
-    AccessibilityInfo.announceForAccessibility(
-      `Rescued! ${pointsEarned} for Pip, ${formatAmount(meal.valueSaved)} saved, ${meal.streak} day streak.`,
-    );
-  }, [meal, formatAmount]);
 
   if (!meal) return null;
   return (

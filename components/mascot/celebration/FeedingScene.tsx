@@ -60,7 +60,7 @@ export function FeedingScene({ meal }: { meal: Meal }) {
         Rescued!
       </Heading>
       <Card>
-        <AppText variant="bodyBold" numberOfLines={1} isCentered>
+        <AppText variant="bodyBold" numberOfLines={2} isCentered>
           {meal.title}
         </AppText>
         <MealTotals meal={meal} elapsedMs={elapsedMs} />

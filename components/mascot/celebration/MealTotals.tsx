@@ -1,9 +1,11 @@
-import { StyleSheet, View } from "react-native";
+import { useEffect } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from "react-native-reanimated";
 
 import { Row } from "@/components/ui/Row";
 import { StatTile } from "@/components/ui/StatTile";
 import type { Meal } from "@/domain/mascotMeals";
+import { formatCount } from "@/domain/text";
 import { useCueCount } from "@/hooks/mascot/useTimeline";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
@@ -20,6 +22,11 @@ export function MealTotals({ meal, elapsedMs }: { meal: Meal; elapsedMs: SharedV
   const formatAmount = useMoneyFormat();
   const progress = useCueCount(STEP_TIMES_MS) / STEP_COUNT;
   const points = meal.pointsAfter - meal.pointsBefore;
+  const summary = `${formatCount(points, "point")} for Pip, ${formatAmount(meal.valueSaved)} saved, ${meal.streak} day streak`;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(summary);
+  }, [summary]);
 
   const streakMotion = useAnimatedStyle(() => {
     const pulseAngle = interpolate(elapsedMs.get(), [CHEER_MS, SETTLE_MS], [0, Math.PI], "clamp");
@@ -27,7 +34,7 @@ export function MealTotals({ meal, elapsedMs }: { meal: Meal; elapsedMs: SharedV
   });
 
   return (
-    <Row isWrapping>
+    <Row accessible role="group" aria-label={summary} isWrapping>
       <View style={styles.sideColumn}>
         <StatTile
           icon="leaf"
