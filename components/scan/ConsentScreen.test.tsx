@@ -40,7 +40,7 @@ test.each([
 
 test("Allow returns to Settings when Settings asked", async () => {
   await renderApp({ url: "/settings", kitchen: buildKitchen({ device }) });
-  fireEvent(screen.getByRole("switch", { name: "Photo consent" }), "valueChange", true);
+  fireEvent(screen.getByLabelText("Photo consent"), "valueChange", true);
   await advanceTime(0);
 
   await pressControl("Allow");

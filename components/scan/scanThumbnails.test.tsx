@@ -48,7 +48,7 @@ test("shows the list before put finishes", async () => {
 });
 
 async function turnThumbnailsOff() {
-  fireEvent(screen.getByRole("switch", { name: "Store thumbnails" }), "valueChange", false);
+  fireEvent(screen.getByLabelText("Store thumbnails"), "valueChange", false);
   await advanceTime(0);
 }
 
