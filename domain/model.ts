@@ -201,6 +201,8 @@ export interface Plan {
   ingredients: ItemSummary[];
   /** Time of the planner's last answer. Items added later are not in the plan. */
   plannedAt?: Timestamp;
+  /** Time of the last answer that could replace every unpinned dish, which a repair cannot. */
+  rebuiltAt?: Timestamp;
   /** Dishes that the user swapped out, and on which day. Oldest first. */
   swaps?: { title: string; swappedOn: LocalDate }[];
 }

@@ -59,8 +59,9 @@ function getServingsAdvice(nights: readonly Night[], servings: number): PlanAdvi
   };
 }
 
-function getNewFoodAdvice({ newItems, hasOpenNight }: Outlook): PlanAdvice | null {
-  const [firstItem, ...otherItems] = newItems;
+function getNewFoodAdvice({ newItemsForOpenNights, newSpareItems }: Outlook): PlanAdvice | null {
+  const canFillOpenNight = newItemsForOpenNights.length > 0;
+  const [firstItem, ...otherItems] = canFillOpenNight ? newItemsForOpenNights : newSpareItems;
   if (!firstItem) return null;
   const others = otherItems.length > 0 ? ` and ${formatCount(otherItems.length, "more item")}` : "";
   return {
@@ -68,6 +69,6 @@ function getNewFoodAdvice({ newItems, hasOpenNight }: Outlook): PlanAdvice | nul
     title: "You have new food",
     message: `${firstItem.name}${others} arrived after this plan was made.`,
     actionLabel: "Work it in",
-    change: { type: hasOpenNight ? "repair" : "replan" },
+    change: { type: canFillOpenNight ? "repair" : "replan" },
   };
 }

@@ -2,8 +2,11 @@ import { buildItem, getDateIn } from "@/test/support/builders";
 import {
   buildDinner,
   buildPlannedKitchen,
+  buildResponse,
   cookDinner,
+  listSampleDinners,
   removeItem,
+  storeResponse,
 } from "@/test/support/planBuilders";
 
 import { insertItems } from "../pantry";
@@ -46,7 +49,7 @@ test("only items added after planning are new", () => {
     buildItem("Lentils", { daysLeft: 300, addedAt }),
   ]);
 
-  expect(listNames(computeOutlook(kitchen).newItems)).toEqual(["Lentils"]);
+  expect(listNames(computeOutlook(kitchen).newItemsForOpenNights)).toEqual(["Lentils"]);
 });
 
 describe("an item that a dinner takes only some of", () => {
@@ -61,3 +64,22 @@ describe("an item that a dinner takes only some of", () => {
     expect(listNames(computeOutlook(cookDinner(kitchen, 0)).spareItems)).toContain("Eggs");
   });
 });
+
+test.each([
+  ["repair", ["Salmon"]],
+  ["replan", []],
+])(
+  "after a %s that leaves added food unused, the new spare items are %j",
+  (type, expectedNames) => {
+    const getTimeIn = (minuteCount) => new Date(Date.now() + minuteCount * 60_000).toISOString();
+    const salmon = buildItem("Salmon", { addedAt: getTimeIn(1) });
+
+    const kitchen = storeResponse(
+      insertItems(buildPlannedKitchen(), [salmon]),
+      buildResponse(listSampleDinners()),
+      { change: { type }, requestedAt: getTimeIn(2) },
+    );
+
+    expect(listNames(computeOutlook(kitchen).newSpareItems)).toEqual(expectedNames);
+  },
+);

@@ -1,5 +1,5 @@
 /** What a plan saves, and what it leaves to spoil. */
-import type { LocalDate } from "../dates";
+import type { LocalDate, Timestamp } from "../dates";
 import { getFreezerAdvice, isAllowedByPreferences } from "../foods";
 import { isPastDate, sortByExpiry } from "../freshness";
 import type { FoodItem, Kitchen, Plan, Rescue } from "../model";
@@ -19,9 +19,10 @@ export interface Outlook {
   valueSaved: number;
   /** At-risk items that no coming dish needs, soonest first. */
   spareItems: FoodItem[];
-  hasOpenNight: boolean;
-  /** Items added after planning that could fill an open night or would spoil. */
-  newItems: FoodItem[];
+  /** Items that the planner has not seen. Empty unless there is an open night for them. */
+  newItemsForOpenNights: FoodItem[];
+  /** Spare items that were added after the plan's dishes were chosen. */
+  newSpareItems: FoodItem[];
 }
 
 export function getOutlook(
@@ -52,7 +53,6 @@ export function getOutlook(
   const spareItems = remainingItems.filter(({ id }) => !neededIds.has(id));
 
   const hasOpenNight = nights.some(({ state, day }) => state === "open" && day.date >= today);
-  const isNew = (item: FoodItem) => plan.plannedAt !== undefined && item.addedAt > plan.plannedAt;
 
   return {
     atRiskCount: usedUpItems.length + remainingItems.length,
@@ -61,9 +61,15 @@ export function getOutlook(
       .length,
     valueSaved: sumMoney(usedUpItems.map((item) => item.estValue)),
     spareItems,
-    hasOpenNight,
-    newItems: (hasOpenNight ? kitchen.items : spareItems).filter(isNew).filter(isUsable),
+    newItemsForOpenNights: hasOpenNight
+      ? filterAddedAfter(kitchen.items, plan.plannedAt).filter(isUsable)
+      : [],
+    newSpareItems: filterAddedAfter(spareItems, plan.rebuiltAt ?? plan.plannedAt),
   };
+}
+
+function filterAddedAfter(items: readonly FoodItem[], time: Timestamp | undefined): FoodItem[] {
+  return items.filter((item) => time !== undefined && item.addedAt > time);
 }
 
 /** `plan.freezeIds` lacks what became spare after planning, such as the food of a missed night. */

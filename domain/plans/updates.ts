@@ -46,6 +46,8 @@ export function storePlan(kitchen: Kitchen, result: PlanResult): Kitchen {
     freezeIds: response.freezeIds,
     ingredients: [...itemIds].flatMap((id) => summariesById.get(id) ?? []).map(toItemSummary),
     plannedAt: result.requestedAt,
+    rebuiltAt:
+      previousPlan && change.type !== "replan" ? previousPlan.rebuiltAt : result.requestedAt,
     swaps: listRecentSwaps(previousPlan, result),
   };
   const servings = change.type === "replan" ? change.servings : undefined;
