@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
+import { ListCell } from "@/components/ui/ListCell";
 import { Sheet } from "@/components/ui/Sheet";
 import { TextField } from "@/components/ui/TextField";
 import { useKitchen } from "@/context/KitchenContext";
@@ -61,6 +62,7 @@ export function CurrencySheet({ onClose }: { onClose(): void }) {
         style={styles.inset}
       />
       <FlashList
+        CellRendererComponent={ListCell}
         // A new query starts at the top of its results.
         key={query}
         role="radiogroup"

@@ -8,6 +8,7 @@ import { Screen } from "@/components/shell/Screen";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Heading } from "@/components/ui/Heading";
+import { ListCell } from "@/components/ui/ListCell";
 import { Spinner } from "@/components/ui/Spinner";
 import type { ReportRow } from "@/domain/weekReport";
 import { useToday } from "@/hooks/useClock";
@@ -73,6 +74,7 @@ export function WeeklyScreen() {
         }
       >
         <FlashList
+          CellRendererComponent={ListCell}
           data={isPro ? report?.rows : null}
           renderItem={renderRow}
           ListHeaderComponent={overview}
