@@ -54,6 +54,12 @@ export function createLocalBilling({ storage, backend }: LocalBillingOptions): B
       const subscription = await readSubscription();
       return subscription ? reportSubscription(subscription) : NO_ENTITLEMENT;
     },
-    getEntitlement: async () => toEntitlement(await readSubscription(), new Date()),
+    async getEntitlement() {
+      const subscription = await readSubscription();
+      if (!subscription) return NO_ENTITLEMENT;
+      // Only the store knows of a cancellation. It has no copy for a uid that is not yet linked.
+      const storeSubscription = await store.getSubscription(await backend.signIn());
+      return toEntitlement(storeSubscription ?? subscription, new Date());
+    },
   };
 }
