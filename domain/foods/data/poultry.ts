@@ -46,7 +46,7 @@ export const POULTRY: FoodGroup[] = [
       days: { usdaId: 118, fridge: 1, frozen: 270 },
     },
     rows: [
-      ["Chicken thighs"],
+      ["Chicken thighs", { portionGrams: 180 }],
       ["Chicken drumsticks, drumsticks, chicken legs, chicken leg quarters, chicken drums"],
       ["Chicken wings, wings", { pieceGrams: 60 }],
     ],

@@ -39,7 +39,7 @@ export const BRAISED_DISHES = defineDishes({ meal: "dinner", type: "recipe", kin
       veg: requireMain("mushrooms @mushroom zucchini leeks green-beans broccoli cabbage"),
       greens: allowMain(GREENS),
       garlic: allowAccent(GARLIC),
-      cream: allowAccent("creme-fraiche @cream greek-yogurt"),
+      cream: allowAccent("creme-fraiche @cream"),
       side: allowMain([SIDE_RICE, SAVOURY_BREAD]),
     },
     steps: [

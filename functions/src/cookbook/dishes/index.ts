@@ -26,6 +26,7 @@ import { SIDE_DISHES } from "./sides";
 import { SIMPLE_PROTEIN_DISHES } from "./simpleProteins";
 import { SNACK_DISHES } from "./snacks";
 import { SOUP_DISHES } from "./soups";
+import { STAPLE_SUPPER_DISHES } from "./stapleSuppers";
 import { STEW_DISHES } from "./stews";
 import { STIR_FRY_DISHES } from "./stirFries";
 import { TRAYBAKE_DISHES } from "./traybakes";
@@ -60,6 +61,7 @@ export const DISHES: readonly Dish[] = [
   ...SIMPLE_PROTEIN_DISHES,
   ...SNACK_DISHES,
   ...SOUP_DISHES,
+  ...STAPLE_SUPPER_DISHES,
   ...STEW_DISHES,
   ...STIR_FRY_DISHES,
   ...TRAYBAKE_DISHES,

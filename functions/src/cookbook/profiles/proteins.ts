@@ -7,6 +7,7 @@ export const PROTEIN_PROFILES: ProfileRow[] = [
   ["@boneless-poultry", { fry: 7, sear: 6, boil: 12, roast: 25 }],
   ["chicken-breasts", { amount: "1" }],
   ["@bone-in-poultry rabbit game-birds", { amount: "250 g", fry: 8, boil: 35, roast: 40 }],
+  ["chicken-thighs", { amount: "180 g" }],
   ["rabbit game-birds", { boil: 75 }],
   ["@mince", { amount: "125 g", fry: 8, sear: 6, boil: 15, roast: 20 }],
   ["burger-patties", { amount: "1" }],
