@@ -1,11 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState } from "react";
-import { Keyboard, StyleSheet } from "react-native";
+import { FlatList, Keyboard, StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
-import { ListCell } from "@/components/ui/ListCell";
 import { Sheet } from "@/components/ui/Sheet";
 import { TextField } from "@/components/ui/TextField";
 import { useKitchen } from "@/context/KitchenContext";
@@ -61,8 +59,7 @@ export function CurrencySheet({ onClose }: { onClose(): void }) {
         onChangeText={setQuery}
         style={styles.inset}
       />
-      <FlashList
-        CellRendererComponent={ListCell}
+      <FlatList
         // A new query starts at the top of its results.
         key={query}
         role="radiogroup"

@@ -1,6 +1,5 @@
-import { FlashList, type ListRenderItem } from "@shopify/flash-list";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 
 import { CurrentPip } from "@/components/mascot/CurrentPip";
 import { DrawerHeader } from "@/components/shell/DrawerHeader";
@@ -8,7 +7,6 @@ import { Screen } from "@/components/shell/Screen";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Heading } from "@/components/ui/Heading";
-import { ListCell } from "@/components/ui/ListCell";
 import { Spinner } from "@/components/ui/Spinner";
 import type { ReportRow } from "@/domain/weekReport";
 import { useToday } from "@/hooks/useClock";
@@ -73,12 +71,10 @@ export function WeeklyScreen() {
           />
         }
       >
-        <FlashList
-          CellRendererComponent={ListCell}
+        <FlatList
           data={isPro ? report?.rows : null}
           renderItem={renderRow}
           ListHeaderComponent={overview}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.list}
         />
       </Screen>
