@@ -9,7 +9,6 @@ const UNTRANSPILED_PACKAGES = [
   "firebase",
   "@firebase",
   "@sentry",
-  "@shopify/flash-list",
 ];
 
 function createNodeProject(displayName, testMatch) {

@@ -7,6 +7,7 @@ import { Screen } from "@/components/shell/Screen";
 import { useKitchen } from "@/context/KitchenContext";
 
 import { ActionPills } from "./ActionPills";
+import { PantryPreloader } from "./PantryPreloader";
 import { SoonestItems } from "./SoonestItems";
 import { TonightCard } from "./TonightCard";
 import { WeekSummary } from "./WeekSummary";
@@ -25,6 +26,7 @@ export function Home() {
       <WeekSummary />
       <TonightCard />
       <SoonestItems />
+      <PantryPreloader />
     </Screen>
   );
 }

@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from "react";
 
-import { Button } from "@/components/ui/Button";
+import { AsyncButton } from "@/components/ui/AsyncButton";
 import { Dialog } from "@/components/ui/Dialog";
 import { Sheet } from "@/components/ui/Sheet";
 import type { ItemFields, Location } from "@/domain/model";
 import { useItemForm } from "@/hooks/pantry/useItemForm";
-import { useAsyncAction } from "@/hooks/useAsyncAction";
 
 import { ItemFormFields } from "./ItemFormFields";
 
@@ -30,21 +29,19 @@ export function ItemFormSheet({
 }: ItemFormSheetProps) {
   const form = useItemForm(initialFields, initialLocation);
   const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
-  const [saveItem, isSaving] = useAsyncAction(() =>
-    form.submitForm(async (fields) => {
-      if (await onSubmit(fields)) onClose();
-    }),
-  );
+
+  async function saveFields(fields: ItemFields) {
+    if (await onSubmit(fields)) onClose();
+  }
 
   return (
     <Sheet
       title={initialFields ? "Edit item" : "Add an item"}
       onClose={form.isDirty ? () => setIsDiscardDialogOpen(true) : onClose}
       footer={
-        <Button
+        <AsyncButton
           label={initialFields ? "Save changes" : "Add item"}
-          isLoading={isSaving}
-          onPress={saveItem}
+          onPress={() => form.submitForm(saveFields)}
         />
       }
     >

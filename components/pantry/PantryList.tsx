@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useEffect, useEffectEvent, useMemo, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { memo, useCallback, useEffect, useMemo, useRef } from "react";
+import { FlatList, StyleSheet, type ListRenderItem } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { Heading } from "@/components/ui/Heading";
@@ -11,60 +10,73 @@ import { spacing } from "@/styles/metrics";
 
 import { SwipeableItemRow } from "./SwipeableItemRow";
 
+/** Enough to fill the tallest phone. */
+const INITIAL_ENTRY_COUNT = 13;
+const ENTRIES_PER_BATCH = 5;
+const WINDOW_SCREEN_COUNT = 5;
+
 interface PantryListProps {
   items: readonly FoodItem[];
-  /** The list scrolls to this item when the value changes. */
-  revealedItemId: string | null;
+  /** Listed first, so that the user sees the new item however long the list is. */
+  addedItemId: string | null;
+  /** The list scrolls to its start when this value changes. */
+  scrollKey: unknown;
 }
 
 /** A string is a group heading. */
 type ListEntry = string | FoodItem;
 
-export function PantryList({ items, revealedItemId }: PantryListProps) {
+export const PantryList = memo(function PantryList({
+  items,
+  addedItemId,
+  scrollKey,
+}: PantryListProps) {
   const today = useToday();
-  const list = useRef<FlashListRef<ListEntry>>(null);
-  const entries = useMemo(
-    () =>
-      groupByUrgency(items, today).flatMap((group): ListEntry[] => [
-        `${group.title} · ${group.items.length}`,
-        ...group.items,
-      ]),
-    [items, today],
-  );
+  const list = useRef<FlatList<ListEntry>>(null);
+  const entries = useMemo(() => {
+    const addedItem = items.find((item) => item.id === addedItemId);
+    const groups = groupByUrgency(
+      items.filter((item) => item !== addedItem),
+      today,
+    );
+    return [
+      ...(addedItem ? ["Just added", addedItem] : []),
+      ...groups.flatMap((group) => [`${group.title} · ${group.items.length}`, ...group.items]),
+    ];
+  }, [items, addedItemId, today]);
 
-  const scrollToItem = useEffectEvent((itemId: string) => {
-    const index = entries.findIndex((entry) => getEntryKey(entry) === itemId);
-    if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
-  });
   useEffect(() => {
-    if (revealedItemId) scrollToItem(revealedItemId);
-  }, [revealedItemId]);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollKey]);
+
+  const renderEntry = useCallback<ListRenderItem<ListEntry>>(
+    ({ item: entry }) =>
+      typeof entry === "string" ? (
+        <Heading variant="captionBold" style={styles.heading}>
+          {entry}
+        </Heading>
+      ) : (
+        <SwipeableItemRow item={entry} today={today} />
+      ),
+    [today],
+  );
 
   return (
     <GestureHandlerRootView testID="pantry-list">
-      <FlashList
+      <FlatList
         ref={list}
         data={entries}
         keyExtractor={getEntryKey}
-        getItemType={(entry) => typeof entry}
-        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={renderEntry}
+        initialNumToRender={INITIAL_ENTRY_COUNT}
+        maxToRenderPerBatch={ENTRIES_PER_BATCH}
+        windowSize={WINDOW_SCREEN_COUNT}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        renderItem={({ item: entry }) =>
-          typeof entry === "string" ? (
-            <Heading variant="captionBold" style={styles.heading}>
-              {entry}
-            </Heading>
-          ) : (
-            <View style={styles.row}>
-              <SwipeableItemRow item={entry} today={today} />
-            </View>
-          )
-        }
       />
     </GestureHandlerRootView>
   );
-}
+});
 
 function getEntryKey(entry: ListEntry): string {
   return typeof entry === "string" ? entry : entry.id;
@@ -77,5 +89,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     textTransform: "uppercase",
   },
-  row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm, overflow: "hidden" },
 });

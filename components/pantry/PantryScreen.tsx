@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { NewItemSheet } from "@/components/item/NewItemSheet";
@@ -12,18 +12,15 @@ import { Notice } from "@/components/ui/Notice";
 import { Row } from "@/components/ui/Row";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { TextField } from "@/components/ui/TextField";
-import { useKitchen } from "@/context/KitchenContext";
 import { LOCATION_LABELS } from "@/domain/labels";
 import { MAX_NAME_LENGTH } from "@/domain/limits";
 import { LOCATIONS } from "@/domain/model";
-import { filterItems, type PantryFilter } from "@/domain/pantryGroups";
+import { usePantryView } from "@/hooks/pantry/usePantryView";
 import { spacing } from "@/styles/metrics";
 import { MAX_CHROME_FONT_SCALE } from "@/styles/typography";
 
 import { FirstItemActions } from "./FirstItemActions";
 import { PantryList } from "./PantryList";
-
-const NO_FILTER: PantryFilter = { location: "all", query: "" };
 
 const LOCATION_SEGMENTS = [
   { value: "all", label: "All" } as const,
@@ -31,18 +28,10 @@ const LOCATION_SEGMENTS = [
 ];
 
 export function PantryScreen() {
-  const items = useKitchen((kitchen) => kitchen.items);
-  const [filter, setFilter] = useState(NO_FILTER);
+  const { isEmpty, view, matchingItems, setFilter, resetView } = usePantryView();
   const [isAdding, setIsAdding] = useState(false);
-  const [addedItemId, setAddedItemId] = useState<string | null>(null);
-  const matchingItems = useMemo(() => filterItems(items, filter), [items, filter]);
 
-  function revealItem(itemId: string) {
-    setFilter(NO_FILTER);
-    setAddedItemId(itemId);
-  }
-
-  if (items.length === 0) {
+  if (isEmpty) {
     return (
       <Screen header={<DrawerHeader />}>
         <PipEmptyState
@@ -67,12 +56,12 @@ export function PantryScreen() {
             label="Search"
             isLabelHidden
             role="searchbox"
-            value={filter.query}
+            value={view.query}
             maxLength={MAX_NAME_LENGTH}
             autoCorrect={false}
             clearButtonMode="while-editing"
             returnKeyType="search"
-            onChangeText={(query) => setFilter({ ...filter, query })}
+            onChangeText={(query) => setFilter({ query })}
             style={styles.search}
           />
           <IconButton
@@ -86,24 +75,20 @@ export function PantryScreen() {
         <SegmentedControl
           label="Filter by location"
           segments={LOCATION_SEGMENTS}
-          selectedValue={filter.location}
-          onSelect={(location) => setFilter({ ...filter, location })}
+          selectedValue={view.location}
+          onSelect={(location) => setFilter({ location })}
         />
         {matchingItems.length === 0 && (
           <Notice icon="search" title="Nothing matches" message="Try another name or place.">
-            <Button
-              label="Show everything"
-              variant="secondary"
-              onPress={() => setFilter(NO_FILTER)}
-            />
+            <Button label="Show everything" variant="secondary" onPress={resetView} />
           </Notice>
         )}
       </View>
-      <PantryList items={matchingItems} revealedItemId={addedItemId} />
+      <PantryList items={matchingItems} addedItemId={view.addedItemId} scrollKey={view} />
       {isAdding && (
         <NewItemSheet
-          initialLocation={filter.location === "all" ? undefined : filter.location}
-          onAdded={revealItem}
+          initialLocation={view.location === "all" ? undefined : view.location}
+          onAdded={resetView}
           onClose={() => setIsAdding(false)}
         />
       )}

@@ -8,7 +8,7 @@ import type { LocalDate } from "@/domain/dates";
 import type { FoodItem } from "@/domain/model";
 import type { ClosingStatus } from "@/domain/pantry";
 import { useRowSwipe, type SwipeSide } from "@/hooks/pantry/useRowSwipe";
-import { radii, sizes } from "@/styles/metrics";
+import { radii, sizes, spacing } from "@/styles/metrics";
 
 import { ItemRow } from "./ItemRow";
 import { SwipeAction } from "./SwipeAction";
@@ -35,7 +35,7 @@ export const SwipeableItemRow = memo(function SwipeableItemRow({
   const { gesture, rowStyle, openSide, closeRow } = useRowSwipe(item.id, WIDTHS_BY_SIDE);
 
   return (
-    <View>
+    <View style={styles.row}>
       {openSide && (
         <View style={[styles.actions, styles[openSide]]}>
           {STATUSES_BY_SIDE[openSide].map((status) => (
@@ -60,14 +60,15 @@ export const SwipeableItemRow = memo(function SwipeableItemRow({
 });
 
 const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm, overflow: "hidden" },
   actions: {
     position: "absolute",
     top: 0,
-    bottom: 0,
+    bottom: spacing.sm,
     flexDirection: "row",
     borderRadius: radii.card,
     overflow: "hidden",
   },
-  left: { left: 0 },
-  right: { right: 0 },
+  left: { left: spacing.lg },
+  right: { right: spacing.lg },
 });

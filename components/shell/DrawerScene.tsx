@@ -1,13 +1,16 @@
-import { useNavigationState } from "expo-router/react-navigation";
 import type { ReactNode } from "react";
 
-const HOME_ROUTE_NAME = "index";
+import { PausableKitchen } from "@/context/PausableKitchen";
+import { useIsDrawerRouteSelected } from "@/hooks/useIsDrawerRouteSelected";
 
-/**
- * Unmounts a drawer screen other than Home when another one is selected. Each visit then starts
- * without the last one's filters, and hidden screens do no work.
- */
+/** The most visited screens stay mounted, so that they open at once. */
+const RETAINED_ROUTE_NAMES = ["index", "pantry"];
+
+/** Pauses or unmounts a drawer screen while another one is selected. */
 export function DrawerScene({ routeName, children }: { routeName: string; children: ReactNode }) {
-  const isSelected = useNavigationState((state) => state.routes[state.index]?.name === routeName);
-  return isSelected || routeName === HOME_ROUTE_NAME ? children : null;
+  const isSelected = useIsDrawerRouteSelected(routeName);
+  if (RETAINED_ROUTE_NAMES.includes(routeName)) {
+    return <PausableKitchen isPaused={!isSelected}>{children}</PausableKitchen>;
+  }
+  return isSelected ? children : null;
 }

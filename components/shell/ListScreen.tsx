@@ -1,6 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Heading } from "@/components/ui/Heading";
@@ -35,10 +34,9 @@ export function ListScreen<Entry>({
         <AppText color="textSecondary">{summary}</AppText>
         {children}
       </View>
-      <FlashList
+      <FlatList
         data={entries}
         keyExtractor={getKey}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => <View style={styles.inset}>{renderEntry(item)}</View>}
       />
     </Screen>

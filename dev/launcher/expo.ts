@@ -1,7 +1,10 @@
 import { once } from "node:events";
+import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+import path from "node:path";
+import { gzipSync } from "node:zlib";
 
-import compression from "compression";
-import express, { static as serveStatic } from "express";
+import express from "express";
+import serveCompressed from "express-static-gzip";
 
 import { getPort, LOOPBACK_HOST } from "../endpoints";
 import { createOutputDirectory, createTempDirectoryVariables } from "./paths";
@@ -37,13 +40,23 @@ export function startExpo(isLan: boolean): Promise<void> {
   });
 }
 
+/** Compresses ahead of time, as a static host does, so that load times exclude compression. */
+function compressAssets(directory: string): void {
+  const fileNames = readdirSync(directory, { recursive: true, encoding: "utf8" });
+  for (const fileName of fileNames.filter((name) => /\.(js|ttf)$/.test(name))) {
+    const filePath = path.join(directory, fileName);
+    writeFileSync(`${filePath}.gz`, gzipSync(readFileSync(filePath)));
+  }
+}
+
 /** Exports an optimised web build of the dev entry point, and serves it on the app's port. */
 export async function serveWebBuild(): Promise<void> {
   const outputDirectory = createOutputDirectory("web");
   const args = ["export", "--platform", "web", "--output-dir", outputDirectory, "dev"];
   await runCommands([createExpoCommand("web export", args)]);
+  compressAssets(outputDirectory);
   const server = express()
-    .use(compression(), serveStatic(outputDirectory))
+    .use(serveCompressed(outputDirectory, {}))
     .use((_request, response) => response.sendFile("index.html", { root: outputDirectory }))
     .listen(getPort("app"), LOOPBACK_HOST);
   await once(server, "listening");

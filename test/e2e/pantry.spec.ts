@@ -61,7 +61,7 @@ for (const [label, status, distance] of [
   });
 }
 
-test("an item added to a long list is scrolled into view", async ({ page }) => {
+test("an item added to a long list is shown at once", async ({ page }) => {
   await openApp(page, {
     url: "/pantry",
     kitchen: createSampleKitchen("large-pantry", getDateIn(0)),

@@ -1,0 +1,37 @@
+import { useMemo, useState } from "react";
+
+import { useKitchen } from "@/context/KitchenContext";
+import { filterItems, type PantryFilter } from "@/domain/pantryGroups";
+
+import { useIsDrawerRouteSelected } from "../useIsDrawerRouteSelected";
+
+interface PantryView extends PantryFilter {
+  addedItemId: string | null;
+}
+
+const DEFAULT_VIEW: PantryView = { location: "all", query: "", addedItemId: null };
+
+/** The Pantry's filter and its result. Leaving for another drawer screen resets the filter. */
+export function usePantryView() {
+  const items = useKitchen((kitchen) => kitchen.items);
+  const isSelected = useIsDrawerRouteSelected("pantry");
+  const [wasSelected, setWasSelected] = useState(isSelected);
+  const [view, setView] = useState(DEFAULT_VIEW);
+  const matchingItems = useMemo(() => filterItems(items, view), [items, view]);
+  const resetView = (addedItemId: string | null = null) =>
+    setView({ ...DEFAULT_VIEW, addedItemId });
+
+  if (isSelected !== wasSelected) {
+    setWasSelected(isSelected);
+    if (!isSelected) resetView();
+  }
+
+  return {
+    isEmpty: items.length === 0,
+    view,
+    matchingItems,
+    setFilter: (filter: Partial<PantryFilter>) =>
+      setView({ ...view, ...filter, addedItemId: null }),
+    resetView,
+  };
+}
