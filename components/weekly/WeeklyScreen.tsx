@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View, type ListRenderItem } from "react-native";
 
 import { CurrentPip } from "@/components/mascot/CurrentPip";
 import { DrawerHeader } from "@/components/shell/DrawerHeader";
