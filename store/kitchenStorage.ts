@@ -11,10 +11,10 @@ import {
 } from "./storageFormat";
 
 /** A rescue entry is at most about 5 KB, so a shard stays far below Android's 2 MB row limit. */
-export const SHARD_ENTRY_COUNT = 100;
+const SHARD_ENTRY_COUNT = 100;
 
 /** Entries that always stay in the journal, where Undo and open rescues look items up. */
-export const MIN_JOURNAL_ENTRY_COUNT = 50;
+const MIN_JOURNAL_ENTRY_COUNT = 50;
 
 /** Stores `record` and resolves with it as stored. The write to `KITCHEN_KEY` is the commit point. */
 export async function writeKitchenRecord(

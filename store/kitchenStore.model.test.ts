@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { createMemoryStorage } from "@/dev/samples/memoryStorage";
 import { addDaysToDate } from "@/domain/dates";

@@ -1,7 +1,7 @@
 import type { HistoryEntry, Kitchen } from "@/domain/model";
 import type { DateRange } from "@/domain/weekStats";
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** Erasing the user's data removes every key with this prefix. */
 export const KEY_PREFIX = "crispling:";

@@ -12,7 +12,7 @@ const OUTCOME_LABELS: Record<ClosingStatus, string> = {
   deleted: "deleted",
 };
 
-export type CloseItem = (item: FoodItem, status: ClosingStatus) => Promise<boolean>;
+type CloseItem = (item: FoodItem, status: ClosingStatus) => Promise<boolean>;
 
 /** Returns a function that closes an item, offers Undo, and resolves with whether it did. */
 export function useCloseItem(): CloseItem {
