@@ -1,4 +1,5 @@
 import { CALL_TIMEOUT_MS } from "@/domain/limits";
+import { createTaskQueue } from "@/domain/taskQueue";
 import { withTimeout } from "@/domain/timeout";
 import { FAILURE_REASONS } from "@/domain/wire";
 import { BackendError, type Backend } from "@/services/backend";
@@ -51,7 +52,8 @@ export function createFirebaseBackend(options: FirebaseBackendOptions): Backend 
   }
 
   async function assertCurrent(generation: number): Promise<void> {
-    if ((await identities.read()).current !== generation) throw new BackendError("network");
+    if ((await identities.readIdentities()).current !== generation)
+      throw new BackendError("network");
   }
 
   /** Signs in and runs `operation`. Its result is dropped if the identity is retired meanwhile. */
@@ -59,7 +61,7 @@ export function createFirebaseBackend(options: FirebaseBackendOptions): Backend 
     operation: (session: Session, uid: string) => Promise<Result>,
   ): Promise<Result> {
     const deadline = performance.now() + CALL_TIMEOUT_MS;
-    const { current } = await identities.read();
+    const { current } = await identities.readIdentities();
     const session = await getSession(current);
     const uid = await session.signIn();
     // The caller has timed out, and a scan sent now would be charged without being seen.
@@ -81,13 +83,14 @@ export function createFirebaseBackend(options: FirebaseBackendOptions): Backend 
   }
 
   async function deleteRetiredIdentities(): Promise<void> {
-    const { retired } = await identities.read();
+    const { retired } = await identities.readIdentities();
     const results = await Promise.allSettled(retired.map(deleteIdentity));
     const failure = results.find((result) => result.status === "rejected");
     if (failure) throw failure.reason;
   }
 
-  let lastDeletion = Promise.resolve();
+  // Deletions run in sequence, so that no session is destroyed twice.
+  const enqueueDeletion = createTaskQueue();
 
   return {
     signIn: () => withDeadline(runSignedIn(async (_session, uid) => uid)),
@@ -96,11 +99,8 @@ export function createFirebaseBackend(options: FirebaseBackendOptions): Backend 
     generatePlan: (request) => callFunction("generatePlan", request),
     syncEntitlement: () => callFunction("syncEntitlement", {}),
     retireIdentity: () => withDeadline(identities.retireCurrent()),
-    hasRetiredIdentities: async () => (await withDeadline(identities.read())).retired.length > 0,
-    deleteRetiredIdentities() {
-      // Deletions run in sequence, so that no session is destroyed twice.
-      lastDeletion = lastDeletion.then(deleteRetiredIdentities, deleteRetiredIdentities);
-      return withDeadline(lastDeletion);
-    },
+    hasRetiredIdentities: async () =>
+      (await withDeadline(identities.readIdentities())).retired.length > 0,
+    deleteRetiredIdentities: () => withDeadline(enqueueDeletion(deleteRetiredIdentities)),
   };
 }

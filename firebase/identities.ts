@@ -1,3 +1,4 @@
+import { createTaskQueue } from "@/domain/taskQueue";
 import type { KeyValueStorage } from "@/services/keyValueStorage";
 
 const STORAGE_KEY = "crispling-identity:generations";
@@ -15,29 +16,30 @@ const INITIAL_IDENTITIES: Identities = { current: 1, retired: [] };
 
 /** Operations run in call order, so that `read` reflects every earlier update. */
 export function createIdentityStore(storage: KeyValueStorage) {
-  let queue: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
-  function enqueue<Result>(operation: (identities: Identities) => Promise<Result>) {
-    const result = queue.then(async () => {
+  function withIdentities<Result>(operation: (identities: Identities) => Promise<Result>) {
+    return enqueueTask(async () => {
       const json = await storage.getItem(STORAGE_KEY);
       return operation(json === null ? INITIAL_IDENTITIES : (JSON.parse(json) as Identities));
     });
-    queue = result.catch(() => undefined);
-    return result;
   }
 
-  function update(transform: (identities: Identities) => Identities): Promise<void> {
-    return enqueue((identities) =>
+  function updateIdentities(transform: (identities: Identities) => Identities): Promise<void> {
+    return withIdentities((identities) =>
       storage.setItem(STORAGE_KEY, JSON.stringify(transform(identities))),
     );
   }
 
   return {
-    read: () => enqueue(async (identities) => identities),
+    readIdentities: () => withIdentities(async (identities) => identities),
     retireCurrent: () =>
-      update(({ current, retired }) => ({ current: current + 1, retired: [...retired, current] })),
+      updateIdentities(({ current, retired }) => ({
+        current: current + 1,
+        retired: [...retired, current],
+      })),
     removeRetired: (generation: number) =>
-      update(({ current, retired }) => ({
+      updateIdentities(({ current, retired }) => ({
         current,
         retired: retired.filter((candidate) => candidate !== generation),
       })),

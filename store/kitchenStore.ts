@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { createKitchen } from "@/domain/kitchen";
 import type { Kitchen } from "@/domain/model";
+import { createTaskQueue } from "@/domain/taskQueue";
 import type { KeyValueStorage } from "@/services/keyValueStorage";
 
 import { writeKitchenRecord } from "./kitchenStorage";
@@ -13,7 +14,6 @@ import {
   StorageFormatError,
   type KitchenRecord,
 } from "./storageFormat";
-import { createTaskQueue } from "./taskQueue";
 
 const PLACEHOLDER_RECORD: KitchenRecord = { kitchen: createKitchen("", ""), shards: [] };
 

@@ -54,7 +54,7 @@ function applyCompletion(model, { type, items }, amountUsed, remainderId) {
 }
 
 export const ACTIONS = {
-  insert(model, { number, count }) {
+  insertItems(model, { number, count }) {
     const items = Array.from({ length: count * 2 }, (_, index) => ({
       id: createId(model),
       cents: number + index,
@@ -70,7 +70,7 @@ export const ACTIONS = {
     };
   },
 
-  close(model, { number, status }) {
+  closeItem(model, { number, status }) {
     const [item] = pickItems(model, "active", number, 1);
     if (!item) return null;
     return {
@@ -82,7 +82,7 @@ export const ACTIONS = {
     };
   },
 
-  undo(model) {
+  undoClose(model) {
     const item = model.undoableItem;
     if (!item) return null;
     return {
@@ -94,7 +94,7 @@ export const ACTIONS = {
     };
   },
 
-  generate(model, { number, count, type }) {
+  generateRescue(model, { number, count, type }) {
     const items = pickItems(model, "active", number, count);
     if (items.length === 0) return null;
     const rescue = buildRescue(items, { id: createId(model), type });
@@ -104,7 +104,7 @@ export const ACTIONS = {
     };
   },
 
-  complete(model, { amountUsed }) {
+  completeRescue(model, { amountUsed }) {
     const rescue = model.openRescue;
     if (!rescue) return null;
     const remainderId = createId(model);
@@ -122,7 +122,7 @@ export const ACTIONS = {
     };
   },
 
-  thaw(model, { number }) {
+  thawItem(model, { number }) {
     const [item] = pickItems(model, "frozen", number, 1);
     if (!item) return null;
     const id = createId(model);
