@@ -60,6 +60,7 @@ export const PALE_BEANS = "white-beans chickpeas beans cooked-beans";
 export const DARK_BEANS = "black-beans kidney-beans pinto-beans beans cooked-beans";
 
 export const MELTING_CHEESE = "cheddar @melting-cheese";
+export const GRATING_CHEESE = "cheddar gruyere gouda shredded-cheese cheese";
 export const PASTA_CHEESE = "@hard-cheese cheddar gruyere shredded-cheese cheese";
 export const SALAD_CHEESE = "feta goat-cheese queso-fresco";
 export const COOKING_CREAM = "heavy-cream @cream cream-cheese mascarpone";

@@ -2,6 +2,7 @@ import type { Dish } from "../types";
 import { BAKED_DISHES } from "./bakes";
 import { BRAISED_DISHES } from "./braises";
 import { BREAKFAST_DISHES } from "./breakfasts";
+import { BUDGET_SUPPER_DISHES } from "./budgetSuppers";
 import { COLD_PLATE_DISHES } from "./coldPlates";
 import { COLD_SALAD_DISHES } from "./coldSalads";
 import { COLD_SWEET_DISHES } from "./coldSweets";
@@ -37,6 +38,7 @@ export const DISHES: readonly Dish[] = [
   ...BAKED_DISHES,
   ...BRAISED_DISHES,
   ...BREAKFAST_DISHES,
+  ...BUDGET_SUPPER_DISHES,
   ...COLD_PLATE_DISHES,
   ...COLD_SALAD_DISHES,
   ...COLD_SWEET_DISHES,

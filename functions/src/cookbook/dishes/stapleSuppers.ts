@@ -10,6 +10,7 @@ import {
   FLATBREADS,
   FLOUR,
   GARLIC,
+  GRATING_CHEESE,
   MAYONNAISE,
   NUTS,
   PEAS,
@@ -32,8 +33,6 @@ import {
   OIL,
   SERVE_WITH_SIDE,
 } from "./phrases";
-
-const GRATING_CHEESE = "cheddar gruyere gouda shredded-cheese cheese";
 
 export const STAPLE_SUPPER_DISHES = defineDishes({ meal: "dinner", type: "recipe", kind: "stew" }, [
   {
@@ -70,7 +69,7 @@ export const STAPLE_SUPPER_DISHES = defineDishes({ meal: "dinner", type: "recipe
     },
     steps: [
       "Peel and coarsely grate {root}, and scrunch with a good pinch of salt until damp. {cheese:cut}.",
-      "Mix in {cheese+spice} and {flour=3 tbsp}, with a splash of water if it will not hold together. Press into thin, palm-sized rounds.",
+      "Mix in {cheese+spice}, then {flour=3 tbsp}, with a splash of water if it will not hold together. Press into thin, palm-sized rounds.",
       `Fry in ${EXTRA_OIL} over a medium heat for 6 minutes a side, until crisp and tender. [Serve with {topping}.]`,
     ],
   },
@@ -136,7 +135,7 @@ export const STAPLE_SUPPER_DISHES = defineDishes({ meal: "dinner", type: "recipe
     id: "sausage-stroganoff",
     cuisine: "Swedish",
     minutes: 25,
-    title: "{sausage:name} simmered in {tomato:name}",
+    title: "{sausage:name} simmered with {tomato:name}",
     slots: {
       sausage: requireMain("smoked-sausage hot-dogs chorizo"),
       tomato: requireMain("canned-tomatoes"),
@@ -165,7 +164,7 @@ export const STAPLE_SUPPER_DISHES = defineDishes({ meal: "dinner", type: "recipe
       side: allowMain(CURRY_SIDES),
     },
     steps: [
-      `{aromatic+veg+beans:cut}. Fry {aromatic+spice} in ${OIL} over a medium-low heat for 2 minutes.`,
+      `{aromatic+veg+beans:cut}. Heat ${OIL} over a medium heat[ and fry {aromatic} for {aromatic:fry}]. Stir in {spice} for 1 minute.`,
       `Add {beans+cream}, then salt and a splash of water. Simmer gently for 12 minutes, crushing a spoonful to thicken it. ${COOK_SIDE}`,
       `[Stir in {veg} for {veg:boil}.] Taste for salt and ladle into bowls. ${SERVE_WITH_SIDE}`,
     ],
@@ -184,7 +183,7 @@ export const STAPLE_SUPPER_DISHES = defineDishes({ meal: "dinner", type: "recipe
     },
     steps: [
       `${HOT_OVEN} Peel and chop {root}, boil for 18 minutes, then drain and crush with ${BUTTER_OR_OIL} and salt.`,
-      `Tip {beans} into a baking dish and spread {root} on top. ${FINISH_WITH_CHEESE}`,
+      `Tip {beans} into a baking dish and cover with {root}. ${FINISH_WITH_CHEESE}`,
       "Bake for 20 minutes, until browned and bubbling.",
     ],
   },
@@ -204,7 +203,7 @@ export const STAPLE_SUPPER_DISHES = defineDishes({ meal: "dinner", type: "recipe
     steps: [
       `${HOT_OVEN} {root:chunk}. Toss {root} on a tray with ${EXTRA_OIL}[, {spice}] and salt.`,
       `Roast for {root:roast}, until tender. ${COOK_SIDE}`,
-      `Break over {cheese} in large pieces[, drizzle with {sweet}] and roast for 5 more minutes. ${SERVE_WITH_SIDE}`,
+      `Add {cheese} in large pieces[, drizzle with {sweet}] and roast for 5 more minutes. ${SERVE_WITH_SIDE}`,
     ],
   },
 ]);

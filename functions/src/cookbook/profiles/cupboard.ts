@@ -55,6 +55,7 @@ export const CUPBOARD_PROFILES: ProfileRow[] = [
   ["fish-sauce harissa worcestershire-sauce lemon-juice lime-juice", { amount: "0.5 tbsp" }],
   ["vinegar balsamic-vinegar apple-cider-vinegar rice-vinegar", { amount: "0.5 tbsp" }],
   ["mustard horseradish hot-sauce sriracha chili-oil sesame-oil garlic-paste", { amount: "1 tsp" }],
+  ["garlic-paste", { fry: 1 }],
   ["wine red-wine white-wine hard-cider beer gravy", { amount: "60 ml" }],
   ["@dip", { amount: "3 tbsp" }],
   ["tapenade", { amount: "1 tbsp" }],
