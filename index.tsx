@@ -4,7 +4,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { registerRootComponent } from "expo";
 
 import { createFirebaseBackend } from "@/firebase/backend";
-import { loadNativeSetup } from "@/firebase/nativeSetup";
+import { createNativeSetup } from "@/firebase/nativeSetup";
 import { createDeviceConnectivity } from "@/services/connectivity";
 import { createCrashReporter } from "@/services/crashReporter";
 import type { Services } from "@/services/services";
@@ -21,7 +21,7 @@ const services: Services = {
   backend: createFirebaseBackend({
     config: settings.firebase,
     storage: AsyncStorage,
-    loadSetup: () => loadNativeSetup(AsyncStorage),
+    createSetup: (sdk) => createNativeSetup(sdk, AsyncStorage),
   }),
   connectivity: createDeviceConnectivity(),
   crashReporter: createCrashReporter(settings.sentryDsn),

@@ -1,5 +1,5 @@
 import { createFirebaseBackend } from "./backend";
-import { loadNativeSetup } from "./nativeSetup";
+import { createNativeSetup } from "./nativeSetup";
 
 jest.mock("firebase/app", () => {
   throw new Error("The SDK failed to load");
@@ -17,7 +17,11 @@ function createBackend(storageOverrides = {}) {
     },
     ...storageOverrides,
   };
-  return createFirebaseBackend({ config: {}, storage, loadSetup: () => loadNativeSetup(storage) });
+  return createFirebaseBackend({
+    config: {},
+    storage,
+    createSetup: (sdk) => createNativeSetup(sdk, storage),
+  });
 }
 
 test("retiring an identity does not need the SDK", async () => {

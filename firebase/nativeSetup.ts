@@ -1,9 +1,11 @@
 import type { KeyValueStorage } from "@/services/keyValueStorage";
 
-import type { SessionSetup } from "./session";
+import type { FirebaseSdk, SessionSetup } from "./session";
 
-/** Loads the session setup of iOS and Android, which persists the Auth user in `storage`. */
-export async function loadNativeSetup(storage: KeyValueStorage): Promise<SessionSetup> {
-  const { getReactNativePersistence } = await import("firebase/auth");
-  return { persistence: getReactNativePersistence(storage) };
+/** Returns the session setup of iOS and Android, which persists the Auth user in `storage`. */
+export function createNativeSetup(
+  { authSdk }: FirebaseSdk,
+  storage: KeyValueStorage,
+): SessionSetup {
+  return { persistence: authSdk.getReactNativePersistence(storage) };
 }

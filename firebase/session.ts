@@ -1,29 +1,28 @@
 /** Loads the Firebase SDK. Import this module with `import()`, so that launch does not wait. */
 import { deleteApp, FirebaseError, initializeApp, type FirebaseOptions } from "firebase/app";
-import {
-  initializeAuth,
-  signInAnonymously,
-  type Auth,
-  type Persistence,
-  type User,
-} from "firebase/auth";
-import { getFunctions, httpsCallable, type Functions } from "firebase/functions";
+import * as authSdk from "firebase/auth";
+import * as functionsSdk from "firebase/functions";
 
 import { CALL_TIMEOUT_MS } from "@/domain/limits";
 
 /** Codes with which a token refresh fails after the Auth user has been deleted. */
 const DELETED_USER_CODES = ["auth/user-token-expired", "auth/invalid-refresh-token"];
 
+export interface FirebaseSdk {
+  authSdk: typeof authSdk;
+  functionsSdk: typeof functionsSdk;
+}
+
 export interface SessionSetup {
-  persistence: Persistence;
+  persistence: authSdk.Persistence;
   /** Called synchronously after `auth` is initialised, before its first request. */
-  configureServices?(services: { auth: Auth; functions: Functions }): void;
+  configureServices?(services: { auth: authSdk.Auth; functions: functionsSdk.Functions }): void;
 }
 
 export interface SessionOptions {
   config: FirebaseOptions;
-  /** Called on first use, so that the entry point can also import the SDK lazily. */
-  loadSetup(): Promise<SessionSetup>;
+  /** Receives the SDK, so that the entry point need not import it. */
+  createSetup(sdk: FirebaseSdk): SessionSetup;
 }
 
 /** One anonymous user in a Firebase app of its own. */
@@ -35,7 +34,7 @@ export interface Session {
   destroy(): Promise<void>;
 }
 
-async function isUserDeleted(user: User): Promise<boolean> {
+async function isUserDeleted(user: authSdk.User): Promise<boolean> {
   try {
     await user.getIdToken();
     return false;
@@ -46,24 +45,26 @@ async function isUserDeleted(user: User): Promise<boolean> {
 }
 
 export async function openSession(appName: string, options: SessionOptions): Promise<Session> {
-  const { persistence, configureServices } = await options.loadSetup();
+  const { persistence, configureServices } = options.createSetup({ authSdk, functionsSdk });
   const app = initializeApp(options.config, appName);
-  const auth = initializeAuth(app, { persistence });
-  const functions = getFunctions(app);
+  const auth = authSdk.initializeAuth(app, { persistence });
+  const functions = functionsSdk.getFunctions(app);
   configureServices?.({ auth, functions });
 
   let pendingSignIn: Promise<string> | null = null;
 
   async function restoreOrCreateUser(): Promise<string> {
     await auth.authStateReady();
-    const user = auth.currentUser ?? (await signInAnonymously(auth)).user;
+    const user = auth.currentUser ?? (await authSdk.signInAnonymously(auth)).user;
     // A callable omits the Authorization header when the token refresh fails, so fail here first.
     await user.getIdToken();
     return user.uid;
   }
 
   async function callFunction<Response>(name: string, request: object): Promise<Response> {
-    const callable = httpsCallable<object, Response>(functions, name, { timeout: CALL_TIMEOUT_MS });
+    const callable = functionsSdk.httpsCallable<object, Response>(functions, name, {
+      timeout: CALL_TIMEOUT_MS,
+    });
     return (await callable(request)).data;
   }
 

@@ -1,20 +1,18 @@
-import { connectAuthEmulator } from "firebase/auth";
-import { connectFunctionsEmulator } from "firebase/functions";
-
-import type { SessionSetup } from "@/firebase/session";
+import type { FirebaseSdk, SessionSetup } from "@/firebase/session";
 
 import { getOrigin, getPort } from "../endpoints";
 
-/** Returns a session setup that connects Auth and Functions to the emulators on `host`. */
+/** Extends `setup` to connect Auth and Functions to the emulators on `host`. */
 export function createEmulatorSetup(
+  { authSdk, functionsSdk }: FirebaseSdk,
   host: string,
-  persistence: SessionSetup["persistence"],
+  setup: SessionSetup,
 ): SessionSetup {
   return {
-    persistence,
+    ...setup,
     configureServices({ auth, functions }) {
-      connectAuthEmulator(auth, getOrigin("auth", host), { disableWarnings: true });
-      connectFunctionsEmulator(functions, host, getPort("functions"));
+      authSdk.connectAuthEmulator(auth, getOrigin("auth", host), { disableWarnings: true });
+      functionsSdk.connectFunctionsEmulator(functions, host, getPort("functions"));
     },
   };
 }

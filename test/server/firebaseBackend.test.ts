@@ -32,13 +32,12 @@ const storage = {
 async function launchBackend() {
   jest.resetModules();
   const { createFirebaseBackend } = await import("@/firebase/backend");
-  const { loadNativeSetup } = await import("@/firebase/nativeSetup");
+  const { createNativeSetup } = await import("@/firebase/nativeSetup");
   const { createEmulatorSetup } = await import("@/dev/standIns/emulatorSetup");
   return createFirebaseBackend({
     config: EMULATOR_APP_CONFIG,
     storage,
-    loadSetup: async () =>
-      createEmulatorSetup(LOOPBACK_HOST, (await loadNativeSetup(storage)).persistence),
+    createSetup: (sdk) => createEmulatorSetup(sdk, LOOPBACK_HOST, createNativeSetup(sdk, storage)),
   });
 }
 
