@@ -1,16 +1,13 @@
 import "@expo/metro-runtime";
 
 import { registerRootComponent } from "expo";
+import { Platform } from "react-native";
 
-import { Root } from "@/Root";
+import { DevApp } from "./DevApp";
 
-import { createDevServices } from "./devServices";
-import { DevFrame } from "./menu/DevFrame";
+const registerApp = () => registerRootComponent(DevApp);
 
-const services = createDevServices();
-
-registerRootComponent(() => (
-  <DevFrame storage={services.storage}>
-    <Root services={services} />
-  </DevFrame>
-));
+// A style sheet created during the bundle's top-level run makes Chromium parse the whole bundle
+// again, for a stack trace. A phone needs the registration before that run ends.
+if (Platform.OS === "web") queueMicrotask(registerApp);
+else registerApp();

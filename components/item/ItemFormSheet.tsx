@@ -37,7 +37,7 @@ export function ItemFormSheet({
   return (
     <Sheet
       title={initialFields ? "Edit item" : "Add an item"}
-      onClose={form.isDirty ? () => setIsDiscardDialogOpen(true) : onClose}
+      onClose={() => (form.hasChanges() ? setIsDiscardDialogOpen(true) : onClose())}
       footer={
         <AsyncButton
           label={initialFields ? "Save changes" : "Add item"}

@@ -65,6 +65,7 @@ export const PantryList = memo(function PantryList({
     <GestureHandlerRootView testID="pantry-list">
       <FlatList
         ref={list}
+        strictMode
         data={entries}
         keyExtractor={getEntryKey}
         renderItem={renderEntry}

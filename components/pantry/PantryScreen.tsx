@@ -1,35 +1,19 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { NewItemSheet } from "@/components/item/NewItemSheet";
 import { DrawerHeader } from "@/components/shell/DrawerHeader";
 import { PipEmptyState } from "@/components/shell/PipEmptyState";
 import { Screen } from "@/components/shell/Screen";
 import { Button } from "@/components/ui/Button";
-import { Heading } from "@/components/ui/Heading";
-import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
-import { Row } from "@/components/ui/Row";
-import { SegmentedControl } from "@/components/ui/SegmentedControl";
-import { TextField } from "@/components/ui/TextField";
-import { LOCATION_LABELS } from "@/domain/labels";
-import { MAX_NAME_LENGTH } from "@/domain/limits";
-import { LOCATIONS } from "@/domain/model";
 import { usePantryView } from "@/hooks/pantry/usePantryView";
 import { spacing } from "@/styles/metrics";
-import { MAX_CHROME_FONT_SCALE } from "@/styles/typography";
 
 import { FirstItemActions } from "./FirstItemActions";
+import { PantryControls } from "./PantryControls";
 import { PantryList } from "./PantryList";
-
-const LOCATION_SEGMENTS = [
-  { value: "all", label: "All" } as const,
-  ...LOCATIONS.map((value) => ({ value, label: LOCATION_LABELS[value] })),
-];
 
 export function PantryScreen() {
   const { isEmpty, view, matchingItems, setFilter, resetView } = usePantryView();
-  const [isAdding, setIsAdding] = useState(false);
 
   if (isEmpty) {
     return (
@@ -48,35 +32,11 @@ export function PantryScreen() {
   return (
     <Screen header={<DrawerHeader />} isScrollable={false}>
       <View style={styles.controls}>
-        <Row style={styles.titleRow}>
-          <Heading variant="title" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
-            Pantry
-          </Heading>
-          <TextField
-            label="Search"
-            isLabelHidden
-            role="searchbox"
-            value={view.query}
-            maxLength={MAX_NAME_LENGTH}
-            autoCorrect={false}
-            clearButtonMode="while-editing"
-            returnKeyType="search"
-            onChangeText={(query) => setFilter({ query })}
-            style={styles.search}
-          />
-          <IconButton
-            icon="add"
-            label="Add manually"
-            color="onPrimary"
-            fill="primary"
-            onPress={() => setIsAdding(true)}
-          />
-        </Row>
-        <SegmentedControl
-          label="Filter by location"
-          segments={LOCATION_SEGMENTS}
-          selectedValue={view.location}
-          onSelect={(location) => setFilter({ location })}
+        <PantryControls
+          query={view.query}
+          location={view.location}
+          onFilter={setFilter}
+          onAdded={resetView}
         />
         {matchingItems.length === 0 && (
           <Notice icon="search" title="Nothing matches" message="Try another name or place.">
@@ -85,13 +45,6 @@ export function PantryScreen() {
         )}
       </View>
       <PantryList items={matchingItems} addedItemId={view.addedItemId} scrollKey={view} />
-      {isAdding && (
-        <NewItemSheet
-          initialLocation={view.location === "all" ? undefined : view.location}
-          onAdded={resetView}
-          onClose={() => setIsAdding(false)}
-        />
-      )}
     </Screen>
   );
 }
@@ -103,6 +56,4 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
   },
-  titleRow: { gap: spacing.md },
-  search: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 import { useNavigation } from "expo-router";
 import type { DrawerNavigationProp } from "expo-router/drawer";
+import { memo } from "react";
 
 import { PipLogo } from "@/components/mascot/PipLogo";
 import { AppText } from "@/components/ui/AppText";
@@ -9,7 +10,7 @@ import { sizes } from "@/styles/metrics";
 import { ExpiryBell } from "./ExpiryBell";
 import { HeaderBar } from "./HeaderBar";
 
-export function DrawerHeader() {
+export const DrawerHeader = memo(function DrawerHeader() {
   const navigation = useNavigation<DrawerNavigationProp<Record<string, undefined>>>();
   return (
     <HeaderBar
@@ -30,4 +31,4 @@ export function DrawerHeader() {
       </AppText>
     </HeaderBar>
   );
-}
+});

@@ -21,7 +21,6 @@ interface ScreenProps {
 export function Screen({ header, isScrollable = true, footer, children }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
 
   return (
     // Edge-to-edge Android does not resize the window for the keyboard, so it needs padding too.
@@ -39,7 +38,7 @@ export function Screen({ header, isScrollable = true, footer, children }: Screen
         ) : (
           children
         )}
-        {isFocused && <ToastHost />}
+        <FocusedToastHost />
       </View>
       {footer ? (
         <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</View>
@@ -48,6 +47,10 @@ export function Screen({ header, isScrollable = true, footer, children }: Screen
       )}
     </KeyboardAvoidingView>
   );
+}
+
+function FocusedToastHost() {
+  return useIsFocused() ? <ToastHost /> : null;
 }
 
 const useStyles = createStylesHook((colors) =>

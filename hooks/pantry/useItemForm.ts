@@ -1,6 +1,7 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { useRef, useState } from "react";
 import { useForm } from "react-hook-form";
+import { shallow } from "zustand/shallow";
 
 import { useKitchen } from "@/context/KitchenContext";
 import { toLocalDate } from "@/domain/dates";
@@ -38,14 +39,22 @@ export function useItemForm(
   const currency = useKitchen((kitchen) => kitchen.device.currency);
   // Days count from the date on which the form opened, so midnight cannot move the expiry date.
   const [baseDate] = useState(() => toLocalDate(new Date()));
-  const { control, formState, getValues, setValue, handleSubmit } = useForm<ItemFormValues>({
-    resolver: yupResolver(createItemFormSchema(currency)),
-    defaultValues: initialFields
+  const [defaultValues] = useState(() =>
+    initialFields
       ? toFormValues(initialFields, baseDate)
       : { ...EMPTY_VALUES, location: initialLocation ?? EMPTY_VALUES.location },
+  );
+  // `formState` is not read: that would render every field whenever one of them changes.
+  const { control, getFieldState, getValues, setValue, handleSubmit } = useForm<ItemFormValues>({
+    resolver: yupResolver(createItemFormSchema(currency)),
+    defaultValues,
   });
   const userSetFields = useRef(new Set<AutofilledField>(initialLocation ? ["location"] : []));
-  const changeOptions = { shouldDirty: true, shouldValidate: formState.isSubmitted };
+
+  /** A field that shows an error is validated again as it changes. */
+  function setText(name: "name" | "daysLeft", text: string) {
+    setValue(name, text, { shouldValidate: getFieldState(name).invalid });
+  }
 
   function autofillFields() {
     if (initialFields) return;
@@ -67,23 +76,23 @@ export function useItemForm(
     control,
     baseDate,
     currency,
-    isDirty: formState.isDirty,
+    hasChanges: () => !shallow(getValues(), defaultValues),
     setName(name: string) {
-      setValue("name", name, changeOptions);
+      setText("name", name);
       autofillFields();
     },
     setCategory(category: Category) {
       userSetFields.current.add("category");
-      setValue("category", category, changeOptions);
+      setValue("category", category);
     },
     setLocation(location: Location) {
       userSetFields.current.add("location");
-      setValue("location", location, changeOptions);
+      setValue("location", location);
       autofillFields();
     },
     setDaysLeft(text: string) {
       userSetFields.current.add("daysLeft");
-      setValue("daysLeft", text, changeOptions);
+      setText("daysLeft", text);
       setValue("dateSource", "user");
     },
     submitForm(onValid: (fields: ItemFields) => Promise<void>) {

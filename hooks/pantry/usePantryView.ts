@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 
 import { useKitchen } from "@/context/KitchenContext";
 import { filterItems, type PantryFilter } from "@/domain/pantryGroups";
@@ -18,8 +18,15 @@ export function usePantryView() {
   const [wasSelected, setWasSelected] = useState(isSelected);
   const [view, setView] = useState(DEFAULT_VIEW);
   const matchingItems = useMemo(() => filterItems(items, view), [items, view]);
-  const resetView = (addedItemId: string | null = null) =>
-    setView({ ...DEFAULT_VIEW, addedItemId });
+  const resetView = useCallback(
+    (addedItemId: string | null = null) => setView({ ...DEFAULT_VIEW, addedItemId }),
+    [],
+  );
+  const setFilter = useCallback(
+    (filter: Partial<PantryFilter>) =>
+      setView((current) => ({ ...current, ...filter, addedItemId: null })),
+    [],
+  );
 
   if (isSelected !== wasSelected) {
     setWasSelected(isSelected);
@@ -30,8 +37,7 @@ export function usePantryView() {
     isEmpty: items.length === 0,
     view,
     matchingItems,
-    setFilter: (filter: Partial<PantryFilter>) =>
-      setView({ ...view, ...filter, addedItemId: null }),
+    setFilter,
     resetView,
   };
 }
