@@ -15,7 +15,6 @@ import {
 import {
   cookTonight,
   createTimeZoneSetter,
-  finishEvolution,
   finishRescue,
   getWeekSummary,
   markHalfUsed,

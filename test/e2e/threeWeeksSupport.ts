@@ -65,7 +65,7 @@ export async function finishRescue(page) {
   await expect(getWeekSummary(page)).toBeVisible();
 }
 
-export async function finishEvolution(page, stageName) {
+async function finishEvolution(page, stageName) {
   await expect(page.getByRole("heading", { name: `Pip is now a ${stageName}!` })).toBeVisible();
   await getButton(page, "Continue").click();
 }
