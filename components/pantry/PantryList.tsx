@@ -65,7 +65,6 @@ export const PantryList = memo(function PantryList({
     <GestureHandlerRootView testID="pantry-list">
       <FlatList
         ref={list}
-        strictMode
         data={entries}
         keyExtractor={getEntryKey}
         renderItem={renderEntry}
