@@ -1,4 +1,4 @@
-/** The objective. A typical at-risk item scores 1, so the terms here only settle near ties. */
+/** The objective. A typical at-risk item scores 1, so most terms here only settle near ties. */
 import type { Food } from "@/domain/foods";
 import type { PlanKind } from "@/domain/model";
 import type { Schedule } from "./schedule";
@@ -10,6 +10,9 @@ const SAME_LEAD_FOOD_PENALTY = 0.02;
 const SAME_STARCH_PENALTY = 0.004;
 /** Multiplies those penalties for consecutive nights. */
 const ADJACENT_NIGHT_FACTOR = 4;
+/** For each night of a starch that the week serves more than `MAX_STARCH_NIGHTS` times. */
+const EXCESS_STARCH_PENALTY = 0.4;
+const MAX_STARCH_NIGHTS = 3;
 
 /** Earned for each of a protein, a starch and a vegetable. */
 const FOOD_GROUP_BONUS = 0.05;
@@ -59,12 +62,14 @@ function getSimilarityPenalty(first: Meal, second: Meal): number {
 /** Returns the penalty for what `meal` on `night` has in common with the other nights. */
 function getRepetitionPenalty(schedule: Schedule, meal: Meal, night: number): number {
   let penalty = 0;
+  let starchNightCount = 1;
   schedule.meals.forEach((otherMeal, otherNight) => {
     if (!otherMeal || otherNight === night) return;
     const factor = Math.abs(otherNight - night) === 1 ? ADJACENT_NIGHT_FACTOR : 1;
     penalty += factor * getSimilarityPenalty(meal, otherMeal);
+    if (meal.starchGroup && meal.starchGroup === otherMeal.starchGroup) starchNightCount += 1;
   });
-  return penalty;
+  return starchNightCount > MAX_STARCH_NIGHTS ? penalty + EXCESS_STARCH_PENALTY : penalty;
 }
 
 /** Scores `meal` on `night` by itself, without the value of its items. */

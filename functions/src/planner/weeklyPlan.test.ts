@@ -153,3 +153,9 @@ describe("open nights", () => {
     expect(days.filter(namesKale)).toEqual([days[0]]);
   });
 });
+
+test("a cheap pack of tortillas is not served on more than three nights to use it up", async () => {
+  const tortillas = buildEntry("Wraps", 6, { quantity: "8", estValue: 1 });
+  const plan = await createCheckedPlan({ pantry: [...STOCKED_PANTRY, tortillas] });
+  expect(listDaysWithEntry(plan, tortillas.id).length).toBeLessThanOrEqual(3);
+});
