@@ -37,7 +37,10 @@ function createPhoneProject(platform) {
 module.exports = {
   testTimeout: 90_000,
   projects: [
-    createNodeProject("unit", ["<rootDir>/**/*.test.ts", "!<rootDir>/test/server/**"]),
+    {
+      ...createNodeProject("unit", ["<rootDir>/**/*.test.ts"]),
+      testPathIgnorePatterns: ["/node_modules/", "<rootDir>/test/server/"],
+    },
     createNodeProject("server", ["<rootDir>/test/server/**/*.test.ts"]),
     createPhoneProject("ios"),
     createPhoneProject("android"),
