@@ -11,12 +11,12 @@ export function goBack(): void {
   else router.replace("/");
 }
 
-/** Closes every stacked screen and shows a drawer screen. */
-export function returnToScreen(path: "/" | "/pantry" | "/plans" | "/freezer"): void {
+/** Closes every stacked screen and shows Home. */
+export function returnHome(): void {
   // `canDismiss` is false straight after a deep link, so it cannot select between these calls.
   // The first has no effect on a drawer screen, and the second has none after the first.
-  router.dismissTo(path);
-  router.navigate(path);
+  router.dismissTo("/");
+  router.navigate("/");
 }
 
 export function openPaywall(intent: PaywallIntent): void {

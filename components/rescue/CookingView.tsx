@@ -92,8 +92,8 @@ export function CookingView({ initialRescue }: { initialRescue: Rescue }) {
           />
         ))}
         <AppText variant="caption" color="textSecondary">
-          {isFreezerSave ? "" : "Plus salt, oil and water. "}Whatever you don&apos;t use stays in
-          your pantry.
+          {isFreezerSave ? "" : "Plus salt, oil and water. "}Choose Half or None for anything that
+          should stay in your pantry.
         </AppText>
       </Card>
       <Heading>Steps</Heading>

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { useToast } from "@/context/ToastContext";
-import { returnToScreen } from "@/hooks/navigation";
+import { returnHome } from "@/hooks/navigation";
 import type { RemoteDeletion } from "@/hooks/settings/useRemoteDeletion";
 
 import { DeleteDataDialog } from "./DeleteDataDialog";
@@ -16,7 +16,7 @@ export function DeleteDataRow({ deleteRemoteData }: { deleteRemoteData: RemoteDe
 
   async function finishDeletion() {
     setIsDialogOpen(false);
-    returnToScreen("/");
+    returnHome();
     showToast({ message: "Deleted from this phone. Clearing our server…" });
     const pendingDeletion = await deleteRemoteData();
     showToast(

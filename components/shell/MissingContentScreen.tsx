@@ -1,5 +1,5 @@
 import { Button } from "@/components/ui/Button";
-import { returnToScreen } from "@/hooks/navigation";
+import { returnHome } from "@/hooks/navigation";
 
 import { PipEmptyState } from "./PipEmptyState";
 import { Screen } from "./Screen";
@@ -16,7 +16,7 @@ export function MissingContentScreen({ headerTitle, title, message }: MissingCon
   return (
     <Screen header={<StackHeader title={headerTitle} />}>
       <PipEmptyState mood="curious" title={title} message={message}>
-        <Button label="Go to Home" onPress={() => returnToScreen("/")} />
+        <Button label="Go to Home" onPress={returnHome} />
       </PipEmptyState>
     </Screen>
   );

@@ -75,6 +75,7 @@ const correctWord = createLazyMap((word: string): string[] => {
 
 /** Rejoins split words ("butter milk") and replaces each word that misspells exactly one other. */
 export function correctSpelling(words: readonly string[]): string[] {
+  if (findPhraseEntry(words.join(" "))) return [...words];
   const joinedWords: string[] = [];
   for (const word of words) {
     const previous = joinedWords.at(-1) ?? "";

@@ -8,7 +8,7 @@ import type { Rescue } from "@/domain/model";
 import { completeRescue, type AmountUsed } from "@/domain/rescueCompletion";
 import { findOpenRescue, getIngredientState } from "@/domain/rescues";
 
-import { returnToScreen } from "../navigation";
+import { returnHome } from "../navigation";
 import { useAsyncAction } from "../useAsyncAction";
 import { useToday } from "../useClock";
 import { useKitchenUpdate } from "../useKitchenUpdate";
@@ -68,7 +68,7 @@ export function useCookingSession(initialRescue: Rescue) {
       router.replace({ pathname: "/celebration", params: { rescueId: rescue.id, points } });
     } else {
       showToast({ message: "That food was already rescued." });
-      returnToScreen("/");
+      returnHome();
     }
   });
 

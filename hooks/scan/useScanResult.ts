@@ -6,7 +6,7 @@ import type { Scan } from "@/domain/model";
 import { closeDraft, getDraftSections, saveDraft, type DraftSections } from "@/domain/scanDraft";
 import { formatCount } from "@/domain/text";
 
-import { returnToScreen } from "../navigation";
+import { returnHome } from "../navigation";
 import { useAsyncAction } from "../useAsyncAction";
 import { useKitchenUpdate, type KitchenUpdate } from "../useKitchenUpdate";
 
@@ -32,7 +32,7 @@ export function useScanResult() {
       if (!result) return;
       setClosingResult(result);
       if (!(await updateKitchen(transform))) return setClosingResult(null);
-      returnToScreen("/");
+      returnHome();
       showToast({ message });
     },
   );

@@ -5,7 +5,7 @@ import { Screen } from "@/components/shell/Screen";
 import { Button } from "@/components/ui/Button";
 import { useKitchenStore } from "@/context/KitchenContext";
 import { findLatestMeal } from "@/domain/mascotMeals";
-import { returnToScreen } from "@/hooks/navigation";
+import { returnHome } from "@/hooks/navigation";
 
 import { FeedingScene } from "./FeedingScene";
 import { END_MS } from "./timing";
@@ -34,5 +34,5 @@ export function CelebrationScreen() {
 }
 
 function returnToHome() {
-  returnToScreen("/");
+  returnHome();
 }
