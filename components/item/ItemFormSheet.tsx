@@ -1,7 +1,9 @@
-import { useState, type ReactNode } from "react";
+import { useState } from "react";
+import { Keyboard } from "react-native";
 
+import { AppText } from "@/components/ui/AppText";
 import { AsyncButton } from "@/components/ui/AsyncButton";
-import { Dialog } from "@/components/ui/Dialog";
+import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import type { ItemFields, Location } from "@/domain/model";
 import { useItemForm } from "@/hooks/pantry/useItemForm";
@@ -16,8 +18,6 @@ interface ItemFormSheetProps {
   /** Resolves with whether `fields` were saved. The sheet stays open if they were not. */
   onSubmit(fields: ItemFields): Promise<boolean>;
   onClose(): void;
-  /** Extra actions below the fields. */
-  children?: ReactNode;
 }
 
 export function ItemFormSheet({
@@ -25,39 +25,47 @@ export function ItemFormSheet({
   initialLocation,
   onSubmit,
   onClose,
-  children,
 }: ItemFormSheetProps) {
   const form = useItemForm(initialFields, initialLocation);
-  const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   async function saveFields(fields: ItemFields) {
     if (await onSubmit(fields)) onClose();
   }
 
+  function requestClose() {
+    if (!form.hasChanges()) return onClose();
+    Keyboard.dismiss();
+    setIsConfirmingDiscard(true);
+  }
+
+  // Not a `Dialog`: when nested modals unmount together, iOS dismisses only the inner one.
+  const footer = isConfirmingDiscard ? (
+    <>
+      <AppText role="alert" variant="subtitle" isCentered>
+        Discard your changes?
+      </AppText>
+      <Button label="Discard" variant="danger" onPress={onClose} />
+      <Button
+        label="Keep editing"
+        variant="secondary"
+        onPress={() => setIsConfirmingDiscard(false)}
+      />
+    </>
+  ) : (
+    <AsyncButton
+      label={initialFields ? "Save changes" : "Add item"}
+      onPress={() => form.submitForm(saveFields)}
+    />
+  );
+
   return (
     <Sheet
       title={initialFields ? "Edit item" : "Add an item"}
-      onClose={() => (form.hasChanges() ? setIsDiscardDialogOpen(true) : onClose())}
-      footer={
-        <AsyncButton
-          label={initialFields ? "Save changes" : "Add item"}
-          onPress={() => form.submitForm(saveFields)}
-        />
-      }
+      onClose={requestClose}
+      footer={footer}
     >
       <ItemFormFields form={form} isNewItem={!initialFields} />
-      {children}
-      {isDiscardDialogOpen && (
-        <Dialog
-          title="Discard your changes?"
-          message="What you typed hasn't been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
-          onConfirm={onClose}
-          onCancel={() => setIsDiscardDialogOpen(false)}
-        />
-      )}
     </Sheet>
   );
 }
