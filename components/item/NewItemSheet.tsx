@@ -9,20 +9,21 @@ import { ItemFormSheet } from "./ItemFormSheet";
 
 interface NewItemSheetProps {
   initialLocation?: Location;
-  onAdded?(itemId: string): void;
+  /** Called before the write, so that a list can show the new item in a single render. */
+  onAdd?(itemId: string): void;
   onClose(): void;
 }
 
-export function NewItemSheet({ initialLocation, onAdded, onClose }: NewItemSheetProps) {
+export function NewItemSheet({ initialLocation, onAdd, onClose }: NewItemSheetProps) {
   const updateKitchen = useKitchenUpdate();
   // One id for the sheet's lifetime makes a repeated submit idempotent.
   const [id] = useState(() => randomUUID());
 
   async function saveItem(fields: ItemFields) {
+    onAdd?.(id);
     const change = await updateKitchen((kitchen, { now }) =>
       insertItems(kitchen, [createItem(fields, { id, scanId: null, addedAt: now })]),
     );
-    if (change) onAdded?.(id);
     return change !== null;
   }
 

@@ -6,17 +6,11 @@ import type { Location } from "@/domain/model";
 
 interface AddItemButtonProps {
   initialLocation: Location | undefined;
-  onAdded(itemId: string): void;
+  onAdd(itemId: string): void;
 }
 
-export function AddItemButton({ initialLocation, onAdded }: AddItemButtonProps) {
+export function AddItemButton({ initialLocation, onAdd }: AddItemButtonProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  // Closing here puts both changes in one render.
-  function showAddedItem(itemId: string) {
-    setIsSheetOpen(false);
-    onAdded(itemId);
-  }
 
   return (
     <>
@@ -30,7 +24,7 @@ export function AddItemButton({ initialLocation, onAdded }: AddItemButtonProps) 
       {isSheetOpen && (
         <NewItemSheet
           initialLocation={initialLocation}
-          onAdded={showAddedItem}
+          onAdd={onAdd}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

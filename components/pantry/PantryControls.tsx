@@ -21,14 +21,14 @@ const LOCATION_SEGMENTS = [
 
 interface PantryControlsProps extends PantryFilter {
   onFilter(filter: Partial<PantryFilter>): void;
-  onAdded(itemId: string): void;
+  onAdd(itemId: string): void;
 }
 
 export const PantryControls = memo(function PantryControls({
   query,
   location,
   onFilter,
-  onAdded,
+  onAdd,
 }: PantryControlsProps) {
   return (
     <>
@@ -48,10 +48,7 @@ export const PantryControls = memo(function PantryControls({
           onChangeText={(text) => onFilter({ query: text })}
           style={styles.search}
         />
-        <AddItemButton
-          initialLocation={location === "all" ? undefined : location}
-          onAdded={onAdded}
-        />
+        <AddItemButton initialLocation={location === "all" ? undefined : location} onAdd={onAdd} />
       </Row>
       <SegmentedControl
         label="Filter by location"

@@ -18,7 +18,7 @@ const WINDOW_SCREEN_COUNT = 5;
 interface PantryListProps {
   items: readonly FoodItem[];
   /** Listed first, so that the user sees the new item however long the list is. */
-  addedItemId: string | null;
+  addedItem: FoodItem | undefined;
   /** The list scrolls to its start when this value changes. */
   scrollKey: unknown;
 }
@@ -28,13 +28,12 @@ type ListEntry = string | FoodItem;
 
 export const PantryList = memo(function PantryList({
   items,
-  addedItemId,
+  addedItem,
   scrollKey,
 }: PantryListProps) {
   const today = useToday();
   const list = useRef<FlatList<ListEntry>>(null);
   const entries = useMemo(() => {
-    const addedItem = items.find((item) => item.id === addedItemId);
     const groups = groupByUrgency(
       items.filter((item) => item !== addedItem),
       today,
@@ -43,7 +42,7 @@ export const PantryList = memo(function PantryList({
       ...(addedItem ? ["Just added", addedItem] : []),
       ...groups.flatMap((group) => [`${group.title} · ${group.items.length}`, ...group.items]),
     ];
-  }, [items, addedItemId, today]);
+  }, [items, addedItem, today]);
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });

@@ -13,7 +13,7 @@ import { PantryControls } from "./PantryControls";
 import { PantryList } from "./PantryList";
 
 export function PantryScreen() {
-  const { isEmpty, view, matchingItems, setFilter, resetView } = usePantryView();
+  const { isEmpty, view, matchingItems, addedItem, setFilter, resetView } = usePantryView();
 
   if (isEmpty) {
     return (
@@ -36,7 +36,7 @@ export function PantryScreen() {
           query={view.query}
           location={view.location}
           onFilter={setFilter}
-          onAdded={resetView}
+          onAdd={resetView}
         />
         {matchingItems.length === 0 && (
           <Notice icon="search" title="Nothing matches" message="Try another name or place.">
@@ -44,7 +44,7 @@ export function PantryScreen() {
           </Notice>
         )}
       </View>
-      <PantryList items={matchingItems} addedItemId={view.addedItemId} scrollKey={view} />
+      <PantryList items={matchingItems} addedItem={addedItem} scrollKey={view} />
     </Screen>
   );
 }

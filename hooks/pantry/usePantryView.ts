@@ -17,7 +17,11 @@ export function usePantryView() {
   const isSelected = useIsDrawerRouteSelected("pantry");
   const [wasSelected, setWasSelected] = useState(isSelected);
   const [view, setView] = useState(DEFAULT_VIEW);
-  const matchingItems = useMemo(() => filterItems(items, view), [items, view]);
+  const { location, query } = view;
+  const matchingItems = useMemo(
+    () => filterItems(items, { location, query }),
+    [items, location, query],
+  );
   const resetView = useCallback(
     (addedItemId: string | null = null) => setView({ ...DEFAULT_VIEW, addedItemId }),
     [],
@@ -37,6 +41,7 @@ export function usePantryView() {
     isEmpty: items.length === 0,
     view,
     matchingItems,
+    addedItem: items.findLast((item) => item.id === view.addedItemId),
     setFilter,
     resetView,
   };

@@ -62,7 +62,7 @@ async function thawItem(page, itemName) {
 test.use({ actionTimeout: 25_000, contextOptions: { reducedMotion: "reduce" } });
 
 test("three weeks of daily use, from a fresh install", async ({ page, context }) => {
-  test.slow();
+  test.setTimeout(15 * 60_000);
   const setTimeZone = await createTimeZoneSetter(page);
   await setTimeZone(AUCKLAND.timeZone);
   await page.clock.install({ time: getTime(1, AUCKLAND) });
