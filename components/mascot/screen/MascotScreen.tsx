@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DrawerHeader } from "@/components/shell/DrawerHeader";
@@ -33,6 +34,7 @@ export function MascotScreen() {
   const isPro = useIsPro();
   const pipSize = useIsCompact() ? COMPACT_PIP_SIZE : PIP_SIZE;
   const { stage, cosmeticId, selectStage, selectCosmetic } = usePipPreview();
+  const isAfterFirstPaint = useDeferredValue(true, false);
   useEvolutionTrigger();
 
   const ownStage = visibleStage(points, isPro);
@@ -60,7 +62,7 @@ export function MascotScreen() {
       <StagePicker points={points} isPro={isPro} selectedStage={stage} onSelect={selectStage} />
       <BankedPoints points={points} isPro={isPro} />
       <Wardrobe stage={ownStage} isPro={isPro} selectedId={cosmeticId} onSelect={selectCosmetic} />
-      <FeedingHistory />
+      {isAfterFirstPaint && <FeedingHistory />}
     </Screen>
   );
 }

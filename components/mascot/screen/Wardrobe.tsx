@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -11,6 +12,7 @@ import { PipTile } from "./PipTile";
 import { TileStrip } from "./TileStrip";
 
 const PIP_SIZE = 70;
+const VISIBLE_TILE_COUNT = 5;
 const OPTIONS = [{ id: null, name: "Just Pip" }, ...COSMETICS];
 
 interface WardrobeProps {
@@ -21,6 +23,9 @@ interface WardrobeProps {
 }
 
 export function Wardrobe({ stage, isPro, selectedId, onSelect }: WardrobeProps) {
+  // Each tile is a whole drawing, so those that start off screen are rendered after the first paint.
+  const tileCount = useDeferredValue(OPTIONS.length, VISIBLE_TILE_COUNT);
+
   return (
     <>
       <Row isWrapping style={styles.header}>
@@ -30,7 +35,7 @@ export function Wardrobe({ stage, isPro, selectedId, onSelect }: WardrobeProps) 
         </AppText>
       </Row>
       <TileStrip label="Wardrobe">
-        {OPTIONS.map(({ id, name }) => {
+        {OPTIONS.slice(0, tileCount).map(({ id, name }) => {
           const isLocked = !isPro && id !== null;
           return (
             <PipTile
