@@ -1,13 +1,12 @@
-import { CardAction } from "@/components/ui/CardAction";
 import type { LocalDate } from "@/domain/dates";
 import { getDaysLeft, getUrgency, type Urgency } from "@/domain/freshness";
 import { LOCATION_LABELS } from "@/domain/labels";
 import type { FoodItem } from "@/domain/model";
-import { openItem, openRescueForItem } from "@/hooks/navigation";
-import { useCloseItem } from "@/hooks/pantry/useCloseItem";
+import { openItem } from "@/hooks/navigation";
 
-import { CLOSING_ACTIONS } from "./closingActions";
+import { CloseItemAction } from "./CloseItemAction";
 import { FoodCard } from "./FoodCard";
+import { RescueAction } from "./RescueAction";
 
 interface ItemRowProps {
   item: FoodItem;
@@ -29,26 +28,7 @@ export function ItemRow({ item, today }: ItemRowProps) {
 }
 
 function QuickAction({ item, urgency }: { item: FoodItem; urgency: Urgency }) {
-  const closeItem = useCloseItem();
   if (urgency === "green") return null;
-  if (urgency === "past") {
-    const { label, icon } = CLOSING_ACTIONS.wasted;
-    return (
-      <CardAction
-        label={label}
-        subject={item.name}
-        icon={icon}
-        color="danger"
-        onPress={() => closeItem(item, "wasted")}
-      />
-    );
-  }
-  return (
-    <CardAction
-      label="Rescue"
-      subject={item.name}
-      icon="sparkles"
-      onPress={() => openRescueForItem(item.id)}
-    />
-  );
+  if (urgency === "past") return <CloseItemAction item={item} status="wasted" />;
+  return <RescueAction item={item} />;
 }

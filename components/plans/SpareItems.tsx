@@ -2,6 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { FoodCard } from "@/components/pantry/FoodCard";
+import { RescueAction } from "@/components/pantry/RescueAction";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { CardAction } from "@/components/ui/CardAction";
@@ -52,12 +53,7 @@ export function SpareItems({ plan, items, today }: SpareItemsProps) {
                 onPress={() => openRescueForItem(item.id, "freeze")}
               />
             ) : (
-              <CardAction
-                label="Rescue"
-                subject={item.name}
-                icon="sparkles"
-                onPress={() => openRescueForItem(item.id)}
-              />
+              <RescueAction item={item} />
             )
           }
         />

@@ -1,11 +1,10 @@
 import { useState } from "react";
 import { FlatList, StyleSheet, View, type ListRenderItem } from "react-native";
 
-import { CurrentPip } from "@/components/mascot/CurrentPip";
 import { DrawerHeader } from "@/components/shell/DrawerHeader";
+import { PipEmptyState } from "@/components/shell/PipEmptyState";
 import { Screen } from "@/components/shell/Screen";
 import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
 import { Heading } from "@/components/ui/Heading";
 import { Spinner } from "@/components/ui/Spinner";
 import type { ReportRow } from "@/domain/weekReport";
@@ -13,7 +12,7 @@ import { useToday } from "@/hooks/useClock";
 import { useIsPro } from "@/hooks/useIsPro";
 import { useWeekReport } from "@/hooks/weekly/useWeekReport";
 import { useWeekSelection } from "@/hooks/weekly/useWeekSelection";
-import { sizes, spacing } from "@/styles/metrics";
+import { spacing } from "@/styles/metrics";
 
 import { DailyRescues } from "./DailyRescues";
 import { ReportItemRow } from "./ReportItemRow";
@@ -45,13 +44,13 @@ export function WeeklyScreen() {
       )}
       {!report && !hasFailed && <Spinner label="Adding up the week…" />}
       {hasFailed && (
-        <EmptyState
-          illustration={<CurrentPip size={sizes.illustration} mood="worried" />}
+        <PipEmptyState
+          mood="worried"
           title="Couldn't load this week"
           message="Your history couldn't be read just now."
         >
           <Button label="Try again" onPress={retryLoad} />
-        </EmptyState>
+        </PipEmptyState>
       )}
     </View>
   );

@@ -1,16 +1,14 @@
 import { router } from "expo-router";
 import { useState } from "react";
 
-import { CurrentPip } from "@/components/mascot/CurrentPip";
+import { PipEmptyState } from "@/components/shell/PipEmptyState";
 import { Screen } from "@/components/shell/Screen";
 import { StackHeader } from "@/components/shell/StackHeader";
 import { Button } from "@/components/ui/Button";
 import { Dialog } from "@/components/ui/Dialog";
-import { EmptyState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
 import { useScanResult } from "@/hooks/scan/useScanResult";
 import { useScanGate } from "@/hooks/useScanGate";
-import { sizes } from "@/styles/metrics";
 
 import { ResultList } from "./ResultList";
 
@@ -24,13 +22,13 @@ export function ScanResultScreen() {
   if (!result) {
     return (
       <Screen header={<StackHeader title={TITLE} />}>
-        <EmptyState
-          illustration={<CurrentPip size={sizes.illustration} mood="curious" />}
+        <PipEmptyState
+          mood="curious"
           title="No scan to check"
           message="Take a photo and your food will be listed here."
         >
           <Button label="Start a scan" icon="camera" onPress={() => router.replace("/scan")} />
-        </EmptyState>
+        </PipEmptyState>
       </Screen>
     );
   }

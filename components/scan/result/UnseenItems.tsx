@@ -1,22 +1,19 @@
 import { useState } from "react";
 
-import { CLOSING_ACTIONS } from "@/components/pantry/closingActions";
+import { CloseItemAction } from "@/components/pantry/CloseItemAction";
 import { FoodCard } from "@/components/pantry/FoodCard";
 import { Button } from "@/components/ui/Button";
-import { CardAction } from "@/components/ui/CardAction";
 import type { LocalDate } from "@/domain/dates";
 import { getDaysLeft } from "@/domain/freshness";
 import type { FoodItem } from "@/domain/model";
 import { formatCount } from "@/domain/text";
 import { openItem } from "@/hooks/navigation";
-import { useCloseItem } from "@/hooks/pantry/useCloseItem";
 
 import { ResultSection } from "./ResultSection";
 
 const PAGE_SIZE = 10;
 
 export function UnseenItems({ items, today }: { items: FoodItem[]; today: LocalDate }) {
-  const closeItem = useCloseItem();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
 
   return (
@@ -32,14 +29,7 @@ export function UnseenItems({ items, today }: { items: FoodItem[]; today: LocalD
           daysLeft={getDaysLeft(item, today)}
           details={[item.quantity]}
           onPress={() => openItem(item.id)}
-          actions={
-            <CardAction
-              label={CLOSING_ACTIONS.eaten.label}
-              icon={CLOSING_ACTIONS.eaten.icon}
-              subject={item.name}
-              onPress={() => closeItem(item, "eaten")}
-            />
-          }
+          actions={<CloseItemAction item={item} status="eaten" />}
         />
       ))}
       {items.length > visibleCount && (
