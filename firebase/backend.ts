@@ -3,14 +3,9 @@ import { createTaskQueue } from "@/domain/taskQueue";
 import { withTimeout } from "@/domain/timeout";
 import { FAILURE_REASONS } from "@/domain/wire";
 import { BackendError, type Backend } from "@/services/backend";
-import type { KeyValueStorage } from "@/services/keyValueStorage";
 
 import { createIdentityStore } from "./identities";
 import type { Session, SessionOptions } from "./session";
-
-export interface FirebaseBackendOptions extends SessionOptions {
-  storage: KeyValueStorage;
-}
 
 interface CallableError {
   code?: string;
@@ -35,7 +30,7 @@ async function withDeadline<Result>(operation: Promise<Result>): Promise<Result>
 }
 
 /** Creates the backend without loading the Firebase SDK; the first call loads it. */
-export function createFirebaseBackend(options: FirebaseBackendOptions): Backend {
+export function createFirebaseBackend(options: SessionOptions): Backend {
   const identities = createIdentityStore(options.storage);
   const sessionsByGeneration = new Map<number, Promise<Session>>();
 

@@ -7,5 +7,8 @@ export function createNativeSetup(
   { authSdk }: FirebaseSdk,
   storage: KeyValueStorage,
 ): SessionSetup {
-  return { persistence: authSdk.getReactNativePersistence(storage) };
+  return {
+    persistence: authSdk.getReactNativePersistence(storage),
+    tokenUrl: "https://securetoken.googleapis.com/v1/token",
+  };
 }

@@ -4,6 +4,9 @@ import * as authSdk from "firebase/auth";
 import * as functionsSdk from "firebase/functions";
 
 import { CALL_TIMEOUT_MS } from "@/domain/limits";
+import type { KeyValueStorage } from "@/services/keyValueStorage";
+
+import { readUserSnapshot, verifyRestoredUser } from "./userRestoration";
 
 /** Codes with which a token refresh fails after the Auth user has been deleted. */
 const DELETED_USER_CODES = ["auth/user-token-expired", "auth/invalid-refresh-token"];
@@ -15,12 +18,16 @@ export interface FirebaseSdk {
 
 export interface SessionSetup {
   persistence: authSdk.Persistence;
+  /** The REST endpoint of Auth that exchanges a refresh token. */
+  tokenUrl: string;
   /** Called synchronously after `auth` is initialised, before its first request. */
   configureServices?(services: { auth: authSdk.Auth; functions: functionsSdk.Functions }): void;
 }
 
 export interface SessionOptions {
   config: FirebaseOptions;
+  /** The storage that `SessionSetup.persistence` writes to. */
+  storage: KeyValueStorage;
   /** Receives the SDK, so that the entry point need not import it. */
   createSetup(sdk: FirebaseSdk): SessionSetup;
 }
@@ -45,11 +52,21 @@ async function isUserDeleted(user: authSdk.User): Promise<boolean> {
 }
 
 export async function openSession(appName: string, options: SessionOptions): Promise<Session> {
-  const { persistence, configureServices } = options.createSetup({ authSdk, functionsSdk });
-  const app = initializeApp(options.config, appName);
+  const { config, storage, createSetup } = options;
+  const { persistence, tokenUrl, configureServices } = createSetup({ authSdk, functionsSdk });
+  const userSnapshot = await readUserSnapshot(storage, config.apiKey, appName);
+  const app = initializeApp(config, appName);
   const auth = authSdk.initializeAuth(app, { persistence });
   const functions = functionsSdk.getFunctions(app);
   configureServices?.({ auth, functions });
+
+  try {
+    if (userSnapshot) await verifyRestoredUser(auth, userSnapshot, { storage, tokenUrl });
+  } catch (error) {
+    // The next attempt needs a new app, because the SDK reads its stored user only once.
+    await deleteApp(app);
+    throw error;
+  }
 
   let pendingSignIn: Promise<string> | null = null;
 

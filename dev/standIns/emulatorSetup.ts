@@ -2,14 +2,15 @@ import type { FirebaseSdk, SessionSetup } from "@/firebase/session";
 
 import { getOrigin, getPort } from "../endpoints";
 
-/** Extends `setup` to connect Auth and Functions to the emulators on `host`. */
+/** Returns a setup that connects Auth and Functions to the emulators on `host`. */
 export function createEmulatorSetup(
   { authSdk, functionsSdk }: FirebaseSdk,
   host: string,
-  setup: SessionSetup,
+  { persistence }: Pick<SessionSetup, "persistence">,
 ): SessionSetup {
   return {
-    ...setup,
+    persistence,
+    tokenUrl: `${getOrigin("auth", host)}/securetoken.googleapis.com/v1/token`,
     configureServices({ auth, functions }) {
       authSdk.connectAuthEmulator(auth, getOrigin("auth", host), { disableWarnings: true });
       functionsSdk.connectFunctionsEmulator(functions, host, getPort("functions"));

@@ -55,6 +55,8 @@ function holdRequest(urlPart) {
 
 const failRequest = () => Promise.reject(new TypeError("Network request failed"));
 const disconnectNetwork = () => interceptRequests("http", failRequest);
+const respondUnavailable = async () =>
+  Response.json({ error: { code: 503, message: "UNAVAILABLE" } }, { status: 503 });
 const connectNetwork = () => (interceptor = null);
 const countRequests = (urlPart) => requestedUrls.filter((url) => url.includes(urlPart)).length;
 
@@ -88,6 +90,20 @@ describe("sign-in", () => {
     const uid = await backend.signIn();
     disconnectNetwork();
     expect(await (await launchBackend()).signIn()).toBe(uid);
+  });
+
+  test.each([
+    ["the user lookup", "accounts:lookup"],
+    ["every Auth endpoint", "googleapis.com"],
+  ])("keeps its uid if %s is unavailable at launch", async (_description, urlPart) => {
+    const uid = await backend.signIn();
+    interceptRequests(urlPart, respondUnavailable);
+    backend = await launchBackend();
+    await expect(backend.signIn()).rejects.toMatchObject({ reason: "network" });
+
+    connectNetwork();
+
+    expect(await backend.signIn()).toBe(uid);
   });
 
   test("can be retried after a network failure", async () => {
@@ -162,6 +178,18 @@ describe("a retired identity", () => {
     connectNetwork();
     backend = await launchBackend();
     await backend.deleteRetiredIdentities();
+    expect(await getServerData(uid)).toEqual(NO_SERVER_DATA);
+  });
+
+  test("stays queued through an Auth outage at launch", async () => {
+    const uid = await createRetiredUser(backend);
+    interceptRequests("googleapis.com", respondUnavailable);
+    backend = await launchBackend();
+    await expect(backend.deleteRetiredIdentities()).rejects.toMatchObject({ reason: "network" });
+
+    connectNetwork();
+    await (await launchBackend()).deleteRetiredIdentities();
+
     expect(await getServerData(uid)).toEqual(NO_SERVER_DATA);
   });
 
