@@ -7,7 +7,7 @@ import type { FoodItem, Kitchen } from "./model";
 const DEFAULT_THAWED_DAYS = 1;
 
 export function getFrozenDate(item: FoodItem): LocalDate {
-  return toLocalDate(new Date(item.frozenAt ?? item.addedAt));
+  return item.frozenOn ?? toLocalDate(new Date(item.frozenAt ?? item.addedAt));
 }
 
 export function getThawedExpiry(item: FoodItem, today: LocalDate): LocalDate {
@@ -50,5 +50,6 @@ export function thawItem(
     statusAt: null,
   };
   delete thawedItem.frozenAt;
+  delete thawedItem.frozenOn;
   return { ...removeFrozenItem(kitchen, itemId), items: [...kitchen.items, thawedItem] };
 }

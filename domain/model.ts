@@ -101,6 +101,8 @@ export interface FoodItem extends ItemFields {
   portions?: number;
   openedOn?: LocalDate;
   frozenAt?: Timestamp;
+  /** The local date at `frozenAt`. Absent: derived in the current time zone. */
+  frozenOn?: LocalDate;
   thawedOn?: LocalDate;
   /** The half-used or frozen item that this one continues. Such an item earns no item point. */
   parentId?: string;

@@ -1,6 +1,7 @@
 import { buildItem, buildKitchen, buildRescue, getDateIn } from "@/test/support/builders";
+import { withTimeZone } from "@/test/support/timeZone";
 
-import { thawItem } from "./freezer";
+import { getFrozenDate, thawItem } from "./freezer";
 import { toMoment } from "./kitchen";
 import { closeItem, reopenItem } from "./pantry";
 import { completeRescue } from "./rescueCompletion";
@@ -125,6 +126,15 @@ describe("freezing an item", () => {
       freezer: [{ id: mince.id, frozenAt: moment.now }],
     });
   });
+
+  test.each(["Pacific/Kiritimati", "Pacific/Pago_Pago"])(
+    "keeps its date after travel to %s",
+    (timeZone) => {
+      expect(withTimeZone(timeZone, () => getFrozenDate(frozenKitchen.freezer[0]))).toBe(
+        moment.today,
+      );
+    },
+  );
 
   test("thawing returns it with a short date", () => {
     expect(thawedKitchen).toMatchObject({

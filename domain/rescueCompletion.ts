@@ -42,7 +42,9 @@ export function completeRescue(
   const splits = kitchen.items.map((item) => splitItem(item, rescue, completion, moment));
   const itemEntries = splits
     .flatMap((split) => split.rescued ?? [])
-    .map((item) => (rescue.type === "freeze" ? { ...item, frozenAt: moment.now } : item))
+    .map((item) =>
+      rescue.type === "freeze" ? { ...item, frozenAt: moment.now, frozenOn: moment.today } : item,
+    )
     .map((item) => createItemEntry(item, "rescued", moment));
   const rescuedItems = itemEntries.map((entry) => entry.item);
 
