@@ -70,6 +70,15 @@ test("a double tap on an item opens it once", async () => {
   expect(listBackPaths()).toEqual(["/item/spinach", "/"]);
 });
 
+test("a double tap on Back closes one screen", async () => {
+  await renderUrl("/");
+  for (const name of [/^Spinach, /, "Recipe"]) await pressControl(name);
+
+  await pressTwice("Back");
+
+  expect(listBackPaths()).toEqual(["/item/spinach", "/"]);
+});
+
 test("a finished rescue leaves only Home", async () => {
   await renderUrl("/");
   for (const name of ["Pantry", /^Spinach, /, "Recipe", "I did it"]) await pressControl(name);

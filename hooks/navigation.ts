@@ -5,12 +5,6 @@ import type { RescueType } from "@/domain/model";
 /** What the user was trying to do; the Paywall resumes it after a purchase. */
 export type PaywallIntent = "scan" | "plans" | "report" | "mascot" | "settings";
 
-/** Goes to the previous screen, or to Home when a deep link left none. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace("/");
-}
-
 /** Closes every stacked screen and shows Home. */
 export function returnHome(): void {
   // `canDismiss` is false straight after a deep link, so it cannot select between these calls.

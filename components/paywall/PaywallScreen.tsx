@@ -4,8 +4,9 @@ import { PipEmptyState } from "@/components/shell/PipEmptyState";
 import { Button } from "@/components/ui/Button";
 import { useServices } from "@/context/ServicesContext";
 import { useToast } from "@/context/ToastContext";
-import { goBack, type PaywallIntent } from "@/hooks/navigation";
+import type { PaywallIntent } from "@/hooks/navigation";
 import { useProActivation } from "@/hooks/paywall/useProActivation";
+import { useGoBack } from "@/hooks/useGoBack";
 import { useIsPro } from "@/hooks/useIsPro";
 
 import { PaywallFrame } from "./PaywallFrame";
@@ -16,6 +17,7 @@ export function PaywallScreen() {
   const { billing } = useServices();
   const isPro = useIsPro();
   const showToast = useToast();
+  const goBack = useGoBack();
 
   function resumeIntent() {
     if (intent === "scan") router.replace("/scan");

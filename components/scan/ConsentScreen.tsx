@@ -12,8 +12,8 @@ import { Row } from "@/components/ui/Row";
 import { useKitchen } from "@/context/KitchenContext";
 import { useServices } from "@/context/ServicesContext";
 import { recordConsent } from "@/domain/device";
-import { goBack } from "@/hooks/navigation";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { useGoBack } from "@/hooks/useGoBack";
 import { useIsCompact } from "@/hooks/useIsCompact";
 import { useKitchenUpdate } from "@/hooks/useKitchenUpdate";
 import { useOpenUrl } from "@/hooks/useOpenUrl";
@@ -26,6 +26,7 @@ export function ConsentScreen() {
   const storeThumbnails = useKitchen((kitchen) => kitchen.device.storeThumbnails);
   const updateKitchen = useKitchenUpdate();
   const openUrl = useOpenUrl();
+  const goBack = useGoBack();
   const isCompact = useIsCompact();
 
   const [saveAnswer] = useAsyncAction(async (isGranted: boolean) => {

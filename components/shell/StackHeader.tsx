@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { Heading } from "@/components/ui/Heading";
 import { IconButton } from "@/components/ui/IconButton";
-import { goBack } from "@/hooks/navigation";
+import { useGoBack } from "@/hooks/useGoBack";
 import { sizes } from "@/styles/metrics";
 import { MAX_CHROME_FONT_SCALE } from "@/styles/typography";
 
@@ -14,10 +14,10 @@ interface StackHeaderProps {
   isModal?: boolean;
   /** One `IconButton`. */
   action?: ReactNode;
-  onBack?(): void;
 }
 
-export function StackHeader({ title, isModal, action, onBack = goBack }: StackHeaderProps) {
+export function StackHeader({ title, isModal, action }: StackHeaderProps) {
+  const goBack = useGoBack();
   return (
     <HeaderBar
       start={
@@ -26,7 +26,7 @@ export function StackHeader({ title, isModal, action, onBack = goBack }: StackHe
           label={isModal ? "Close" : "Back"}
           color="heading"
           iconSize={sizes.iconLarge}
-          onPress={onBack}
+          onPress={goBack}
         />
       }
       end={action}

@@ -4,13 +4,14 @@ import { useKitchen } from "@/context/KitchenContext";
 import type { FoodItem, ItemFields } from "@/domain/model";
 import { findItem, patchItem, type ClosingStatus } from "@/domain/pantry";
 
-import { goBack } from "../navigation";
+import { useGoBack } from "../useGoBack";
 import { useKitchenUpdate } from "../useKitchenUpdate";
 import { useCloseItem } from "./useCloseItem";
 
 export function useItemDetail(itemId: string) {
   const updateKitchen = useKitchenUpdate();
   const closeItem = useCloseItem();
+  const goBack = useGoBack();
   const activeItem = useKitchen((kitchen) => findItem(kitchen, itemId));
   // Keeps the item on screen during the transition that follows closing it.
   const [closingItem, setClosingItem] = useState<FoodItem>();

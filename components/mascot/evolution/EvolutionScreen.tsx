@@ -3,7 +3,7 @@ import { useCallback, useState } from "react";
 
 import { useKitchen } from "@/context/KitchenContext";
 import { getPendingEvolution } from "@/domain/mascotGrowth";
-import { goBack } from "@/hooks/navigation";
+import { useGoBack } from "@/hooks/useGoBack";
 import { useIsPro } from "@/hooks/useIsPro";
 
 import { EvolutionScene } from "./EvolutionScene";
@@ -12,6 +12,7 @@ import { EvolutionScene } from "./EvolutionScene";
 export function EvolutionScreen() {
   const mascot = useKitchen((kitchen) => kitchen.mascot);
   const isPro = useIsPro();
+  const goBack = useGoBack();
   // Held in state, because an evolution stops being pending while its scene is still showing.
   const [evolution, setEvolution] = useState(() => getPendingEvolution(mascot, isPro));
   const [isFinished, setIsFinished] = useState(evolution === null);
@@ -19,7 +20,7 @@ export function EvolutionScreen() {
   useFocusEffect(
     useCallback(() => {
       if (isFinished) goBack();
-    }, [isFinished]),
+    }, [isFinished, goBack]),
   );
 
   if (!evolution) return null;
