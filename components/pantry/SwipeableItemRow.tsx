@@ -32,7 +32,7 @@ export const SwipeableItemRow = memo(function SwipeableItemRow({
   item,
   today,
 }: SwipeableItemRowProps) {
-  const { gesture, rowStyle, openSide, closeRow } = useRowSwipe(item.id, WIDTHS_BY_SIDE);
+  const { gesture, rowStyle, openSide, closeRow } = useRowSwipe(WIDTHS_BY_SIDE);
 
   return (
     <View style={styles.row}>

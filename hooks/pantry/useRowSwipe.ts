@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { clamp, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -15,20 +15,16 @@ export type SwipeSide = "left" | "right";
  * The swipe gesture of one list row. `ReanimatedSwipeable` is not used, because its transparent
  * right-hand panel covers the left-hand actions and takes their touches.
  */
-export function useRowSwipe(rowId: string, widths: Record<SwipeSide, number>) {
+export function useRowSwipe(widths: Record<SwipeSide, number>) {
   const offset = useSharedValue(0);
-  const [swipe, setSwipe] = useState<{ rowId: string; side: SwipeSide } | null>(null);
-
-  // The list recycles rows, and the next item must not inherit an open swipe.
-  if (swipe && swipe.rowId !== rowId) setSwipe(null);
-  useLayoutEffect(() => () => offset.set(0), [offset, rowId]);
+  const [openSide, setOpenSide] = useState<SwipeSide | null>(null);
 
   const { gesture, closeRow } = useMemo(() => {
     function snapTo(target: number) {
       "worklet";
       offset.set(
         withTiming(target, SNAP_ANIMATION, (isFinished) => {
-          if (isFinished && target === 0) scheduleOnRN(setSwipe, null);
+          if (isFinished && target === 0) scheduleOnRN(setOpenSide, null);
         }),
       );
     }
@@ -39,7 +35,7 @@ export function useRowSwipe(rowId: string, widths: Record<SwipeSide, number>) {
       .onChange(({ changeX }) => {
         const nextOffset = clamp(offset.get() + changeX, -widths.right, widths.left);
         if (Math.sign(nextOffset) !== Math.sign(offset.get())) {
-          scheduleOnRN(setSwipe, { rowId, side: nextOffset > 0 ? "left" : "right" });
+          scheduleOnRN(setOpenSide, nextOffset > 0 ? "left" : "right");
         }
         offset.set(nextOffset);
       })
@@ -50,8 +46,8 @@ export function useRowSwipe(rowId: string, widths: Record<SwipeSide, number>) {
       });
 
     return { gesture: pan, closeRow: () => snapTo(0) };
-  }, [offset, rowId, widths]);
+  }, [offset, widths]);
 
   const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  return { gesture, rowStyle, openSide: swipe?.side, closeRow };
+  return { gesture, rowStyle, openSide, closeRow };
 }
