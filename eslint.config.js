@@ -75,6 +75,10 @@ module.exports = defineConfig([
           selector: "Property[key.name=/^(notation|signDisplay)$/]",
           message: "Hermes on iOS lacks this Intl option.",
         },
+        {
+          selector: "Program > VariableDeclaration[kind=let]",
+          message: "The React Compiler treats a module's variables as constants.",
+        },
       ],
     },
   },
