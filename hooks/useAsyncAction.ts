@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { startTransition, useRef, useState } from "react";
 
 /**
  * Wraps `action` so that calls are ignored while an earlier one is pending, which gives a double
@@ -14,7 +14,8 @@ export function useAsyncAction<Args extends unknown[]>(
   async function runAction(...args: Args) {
     if (isPendingRef.current) return;
     isPendingRef.current = true;
-    setIsPending(true);
+    // A transition, so that an action that ends at once does not wait for a spinner to render.
+    startTransition(() => setIsPending(true));
     try {
       await action(...args);
     } finally {
