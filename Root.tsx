@@ -1,20 +1,22 @@
-import { loadAsync } from "expo-font";
-import { ExpoRoot } from "expo-router";
+import { ExpoRoot, type RequireContext } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 
 import { AppProviders } from "@/components/shell/AppProviders";
-import { FONT_ASSETS } from "@/components/shell/fonts";
 import type { Services } from "@/services/services";
-
-const routes = require.context("./app");
+import type { KitchenStore } from "@/store/kitchenStore";
 
 void preventAutoHideAsync();
-// The fonts load while the router is evaluated. `LaunchGate` awaits them and handles a failure.
-loadAsync(FONT_ASSETS).catch(() => undefined);
 
-export function Root({ services }: { services: Services }) {
+interface RootProps {
+  /** The modules in app/. */
+  routes: RequireContext;
+  services: Services;
+  store: KitchenStore;
+}
+
+export function Root({ routes, services, store }: RootProps) {
   return (
-    <AppProviders services={services}>
+    <AppProviders services={services} store={store}>
       <ExpoRoot context={routes} />
     </AppProviders>
   );

@@ -8,11 +8,13 @@ import { createNativeSetup } from "@/firebase/nativeSetup";
 import { createDeviceConnectivity } from "@/services/connectivity";
 import { createCrashReporter } from "@/services/crashReporter";
 import type { Services } from "@/services/services";
+import { openKitchenStore } from "@/store/openKitchenStore";
 
 import { readBuildSettings } from "./buildSettings";
 import { phoneServices } from "./phoneServices";
 import { Root } from "./Root";
 
+const routes = require.context("./app");
 const settings = readBuildSettings();
 
 const services: Services = {
@@ -30,4 +32,6 @@ const services: Services = {
   thumbnails: null,
 };
 
-registerRootComponent(() => <Root services={services} />);
+const store = openKitchenStore(services.storage);
+
+registerRootComponent(() => <Root routes={routes} services={services} store={store} />);

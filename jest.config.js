@@ -22,6 +22,8 @@ function createNodeProject(displayName, testMatch) {
 }
 
 function createPhoneProject(platform) {
+  // jest-expo's Babel caller, with the React Compiler enabled as it is in the app's bundles.
+  const caller = { name: "metro", bundler: "jest", platform, supportsReactCompiler: true };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -29,7 +31,10 @@ function createPhoneProject(platform) {
     resolver: "react-native-worklets/jest/resolver.js",
     moduleNameMapper,
     setupFilesAfterEnv: ["<rootDir>/test/support/setupPhone.ts"],
-    transform: { "\\.mjs$": "babel-jest" },
+    transform: {
+      "\\.[jt]sx?$": ["babel-jest", { caller }],
+      "\\.mjs$": "babel-jest",
+    },
     transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")}))`],
   };
 }

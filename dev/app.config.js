@@ -1,7 +1,7 @@
-const { name, slug, version, scheme, orientation, userInterfaceStyle } =
+const { name, slug, version, scheme, orientation, userInterfaceStyle, experiments } =
   require("../app.json").expo;
 
-/** Runs in a browser and in Expo Go, so the native settings and config plugins do not apply. */
+/** Runs in a browser and in Expo Go, so the native settings do not apply. */
 module.exports = {
   name,
   slug,
@@ -9,6 +9,8 @@ module.exports = {
   scheme,
   orientation,
   userInterfaceStyle,
+  experiments,
   platforms: ["ios", "android", "web"],
   web: { output: "single" },
+  plugins: [["expo-router", { sitemap: false }]],
 };

@@ -1,4 +1,17 @@
+const { cpSync } = require("node:fs");
+const path = require("node:path");
+
+const { plugins } = require("../app.json").expo;
 const config = require("../createMetroConfig")(__dirname);
+
+// public/index.html declares these fonts.
+const [, { fonts }] = plugins.find(([name]) => name === "expo-font");
+for (const font of fonts) {
+  cpSync(
+    path.join(__dirname, "..", font),
+    path.join(__dirname, "public/fonts", path.basename(font)),
+  );
+}
 
 /**
  * Makes Chromium compile a script ahead of use and off the main thread. A phone runs precompiled

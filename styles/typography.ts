@@ -1,10 +1,15 @@
-import type { TextStyle } from "react-native";
+import { Platform, type TextStyle } from "react-native";
 
-export const fontFamilies = {
-  regular: "Nunito_500Medium",
-  bold: "Nunito_700Bold",
-  heavy: "Nunito_900Black",
-};
+/** The fonts that app.json embeds. iOS selects one by its PostScript name, Android by its file name. */
+export const fontFamilies = Platform.select({
+  ios: { regular: "Nunito-Medium", bold: "Nunito-Bold", heavy: "Nunito-Black", icons: "Ionicons" },
+  default: {
+    regular: "Nunito_500Medium",
+    bold: "Nunito_700Bold",
+    heavy: "Nunito_900Black",
+    icons: "icons",
+  },
+});
 
 /** Font scale limit for headers, badges and other text that cannot wrap. */
 export const MAX_CHROME_FONT_SCALE = 1.3;

@@ -1,5 +1,5 @@
 import { StatusBar } from "expo-status-bar";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, useColorScheme, View } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
@@ -7,23 +7,22 @@ import { ColorsContext } from "@/context/ColorsContext";
 import { KitchenContext } from "@/context/KitchenContext";
 import { ServicesContext } from "@/context/ServicesContext";
 import { ToastProvider } from "@/context/ToastContext";
-import { createKitchen } from "@/domain/kitchen";
-import { getLocaleCurrency } from "@/services/locale";
 import type { Services } from "@/services/services";
-import { createKitchenStore } from "@/store/kitchenStore";
+import type { KitchenStore } from "@/store/kitchenStore";
 import { darkColors, lightColors } from "@/styles/colors";
 import { sizes } from "@/styles/metrics";
 
 import { BackgroundTasks } from "./BackgroundTasks";
 import { LaunchGate } from "./LaunchGate";
 
-export function AppProviders({ services, children }: { services: Services; children: ReactNode }) {
+interface AppProvidersProps {
+  services: Services;
+  store: KitchenStore;
+  children: ReactNode;
+}
+
+export function AppProviders({ services, store, children }: AppProvidersProps) {
   const colors = useColorScheme() === "dark" ? darkColors : lightColors;
-  const [store] = useState(() =>
-    createKitchenStore(services.storage, () =>
-      createKitchen(new Date().toISOString(), getLocaleCurrency()),
-    ),
-  );
 
   return (
     <ServicesContext value={services}>

@@ -1,16 +1,13 @@
-import createIconSet from "@expo/vector-icons/createIconSet";
+import { StyleSheet, Text } from "react-native";
 
-import glyphMap from "@/assets/fonts/icons.json";
+import codePoints from "@/assets/fonts/icons.json";
 import { useColors } from "@/context/ColorsContext";
 import type { Colors } from "@/styles/colors";
 import { sizes } from "@/styles/metrics";
-
-const Ionicons = createIconSet(glyphMap, "icons", require("@/assets/fonts/icons.ttf"));
-
-export const ICON_FONT = Ionicons.font;
+import { fontFamilies } from "@/styles/typography";
 
 /** The Ionicons that the app ships. After naming another one, run `npm run icons`. */
-export type IconName = keyof typeof glyphMap;
+export type IconName = keyof typeof codePoints;
 
 interface IconProps {
   name: IconName;
@@ -21,5 +18,17 @@ interface IconProps {
 /** Decorative: the control or text beside it carries the accessible name. */
 export function Icon({ name, color = "text", size = sizes.icon }: IconProps) {
   const colors = useColors();
-  return <Ionicons aria-hidden name={name} color={colors[color]} size={size} />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, { color: colors[color], fontSize: size }]}
+    >
+      {String.fromCodePoint(codePoints[name])}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: fontFamilies.icons, userSelect: "none" },
+});

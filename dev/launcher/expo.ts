@@ -18,6 +18,8 @@ function createExpoCommand(name: string, args: string[]): Command {
     EXPO_OFFLINE: "1",
     EXPO_NO_TELEMETRY: "1",
     EXPO_UNSTABLE_HEADLESS: "1",
+    // The dev server builds one bundle, instead of one for each lazily imported route.
+    EXPO_NO_METRO_LAZY: "1",
     BROWSER: "none",
   };
   return {

@@ -5,6 +5,7 @@ import { initialWindowMetrics } from "react-native-safe-area-context";
 import { toLocalDate } from "@/domain/dates";
 import type { KeyValueStorage } from "@/services/keyValueStorage";
 import { writeKitchenRecord } from "@/store/kitchenStorage";
+import type { KitchenStore } from "@/store/kitchenStore";
 import { lightColors } from "@/styles/colors";
 import { sizes, spacing } from "@/styles/metrics";
 import { textVariants } from "@/styles/typography";
@@ -17,8 +18,14 @@ const AI_STATUS =
     ? "Stand-in AI: scans list sample food"
     : "Real AI service";
 
+interface DevFrameProps {
+  storage: KeyValueStorage;
+  store: KitchenStore;
+  children: ReactNode;
+}
+
 /** Adds a bar below the app that names the AI in use and opens the menu of sample kitchens. */
-export function DevFrame({ storage, children }: { storage: KeyValueStorage; children: ReactNode }) {
+export function DevFrame({ storage, store, children }: DevFrameProps) {
   const [isBarVisible, setIsBarVisible] = useState(false);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [restartCount, setRestartCount] = useState(0);
@@ -33,6 +40,7 @@ export function DevFrame({ storage, children }: { storage: KeyValueStorage; chil
       kitchen: createSampleKitchen(name, toLocalDate(new Date())),
       shards: [],
     });
+    await store.getState().loadKitchen();
     setIsMenuOpen(false);
     setRestartCount(restartCount + 1);
   }

@@ -5,6 +5,7 @@ import { AppProviders } from "@/components/shell/AppProviders";
 import { DEV_APP_CONFIG } from "@/dev/appConfig";
 import { createMemoryStorage, toStorageValues } from "@/dev/samples/memoryStorage";
 import { BackendError } from "@/services/backend";
+import { openKitchenStore } from "@/store/openKitchenStore";
 import { KITCHEN_KEY, parseKitchenRecord } from "@/store/storageFormat";
 
 import { buildKitchen } from "./builders";
@@ -52,10 +53,15 @@ function createFakeServices({ backend, connectivity, fileCache, sharing, ...over
 export async function renderApp({ url = "/", kitchen = buildKitchen(), services: overrides } = {}) {
   const storage = createMemoryStorage(kitchen ? await toStorageValues(kitchen) : undefined);
   const services = createFakeServices({ storage, ...overrides });
+  const store = openKitchenStore(services.storage);
 
   renderRouter("./app", {
     initialUrl: url,
-    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+    wrapper: ({ children }) => (
+      <AppProviders services={services} store={store}>
+        {children}
+      </AppProviders>
+    ),
   });
   await advanceTime(0);
 

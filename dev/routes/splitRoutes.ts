@@ -1,0 +1,20 @@
+/**
+ * The routes, split so that a browser compiles only the first screens before it shows them. A phone
+ * needs no split, because Hermes reads precompiled bytecode on demand. expo-router's `asyncRoutes`
+ * is not used, because it requires app/ to be inside dev/.
+ */
+import type { RequireContext } from "expo-router";
+import { lazy } from "react";
+
+const launchRoutes = require.context("../../app", true, /(_layout|not-found|index|consent)\.tsx$/);
+const lazyRoutes = require.context("../../app", true, /\.tsx$/, "lazy");
+
+let loadedRoutes = launchRoutes;
+void import("./allRoutes").then(({ allRoutes }) => (loadedRoutes = allRoutes));
+
+function getRoute(path: string): unknown {
+  if (loadedRoutes.keys().includes(path)) return loadedRoutes(path);
+  return { default: lazy(() => lazyRoutes(path)) };
+}
+
+export const splitRoutes: RequireContext = Object.assign(getRoute, lazyRoutes);
