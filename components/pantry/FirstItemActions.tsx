@@ -1,12 +1,8 @@
-import { lazy, startTransition, Suspense, useState } from "react";
+import { useState } from "react";
 
+import { NewItemSheet } from "@/components/item/NewItemSheet";
 import { Button } from "@/components/ui/Button";
 import { useScanGate } from "@/hooks/useScanGate";
-
-// Loaded lazily, so that Home does not depend on the form libraries.
-const NewItemSheet = lazy(async () => ({
-  default: (await import("@/components/item/NewItemSheet")).NewItemSheet,
-}));
 
 /** The two ways to fill an empty pantry. */
 export function FirstItemActions() {
@@ -19,9 +15,9 @@ export function FirstItemActions() {
         label="Add manually"
         icon="add"
         variant="secondary"
-        onPress={() => startTransition(() => setIsSheetOpen(true))}
+        onPress={() => setIsSheetOpen(true)}
       />
-      <Suspense>{isSheetOpen && <NewItemSheet onClose={() => setIsSheetOpen(false)} />}</Suspense>
+      {isSheetOpen && <NewItemSheet onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -32,6 +33,8 @@ export function PipTile({
   ...props
 }: PipTileProps) {
   const styles = useStyles();
+  // The screen has over a dozen drawings, so they follow its first paint.
+  const isDrawn = useDeferredValue(true, false);
   return (
     <Touchable
       role="radio"
@@ -39,8 +42,8 @@ export function PipTile({
       style={[styles.tile, isSelected && styles.selected, style]}
       {...props}
     >
-      <View style={isDimmed && styles.dimmed}>
-        <PipArt {...pip} />
+      <View style={[{ width: pip.size, height: pip.size }, isDimmed && styles.dimmed]}>
+        {isDrawn && <PipArt {...pip} />}
       </View>
       <AppText variant="label" color="heading">
         {title}

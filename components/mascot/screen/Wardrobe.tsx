@@ -1,4 +1,3 @@
-import { useDeferredValue } from "react";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -12,7 +11,6 @@ import { PipTile } from "./PipTile";
 import { TileStrip } from "./TileStrip";
 
 const PIP_SIZE = 70;
-const VISIBLE_TILE_COUNT = 5;
 const OPTIONS = [{ id: null, name: "Just Pip" }, ...COSMETICS];
 
 interface WardrobeProps {
@@ -23,9 +21,6 @@ interface WardrobeProps {
 }
 
 export function Wardrobe({ stage, isPro, selectedId, onSelect }: WardrobeProps) {
-  // Each tile is a whole drawing, so those that start off screen are rendered after the first paint.
-  const tileCount = useDeferredValue(OPTIONS.length, VISIBLE_TILE_COUNT);
-
   return (
     <>
       <Row isWrapping style={styles.header}>
@@ -35,7 +30,7 @@ export function Wardrobe({ stage, isPro, selectedId, onSelect }: WardrobeProps) 
         </AppText>
       </Row>
       <TileStrip label="Wardrobe">
-        {OPTIONS.slice(0, tileCount).map(({ id, name }) => {
+        {OPTIONS.map(({ id, name }) => {
           const isLocked = !isPro && id !== null;
           return (
             <PipTile
