@@ -1,5 +1,5 @@
 import { memo, useCallback, useEffect, useMemo, useRef } from "react";
-import { FlatList, StyleSheet, type ListRenderItem } from "react-native";
+import { FlatList, StyleSheet, View, type ListRenderItem } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { Heading } from "@/components/ui/Heading";
@@ -33,16 +33,14 @@ export const PantryList = memo(function PantryList({
 }: PantryListProps) {
   const today = useToday();
   const list = useRef<FlatList<ListEntry>>(null);
-  const entries = useMemo(() => {
-    const groups = groupByUrgency(
-      items.filter((item) => item !== addedItem),
-      today,
-    );
-    return [
-      ...(addedItem ? ["Just added", addedItem] : []),
-      ...groups.flatMap((group) => [`${group.title} · ${group.items.length}`, ...group.items]),
-    ];
-  }, [items, addedItem, today]);
+  const entries = useMemo(
+    () =>
+      groupByUrgency(
+        items.filter((item) => item !== addedItem),
+        today,
+      ).flatMap((group) => [`${group.title} · ${group.items.length}`, ...group.items]),
+    [items, addedItem, today],
+  );
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -51,9 +49,7 @@ export const PantryList = memo(function PantryList({
   const renderEntry = useCallback<ListRenderItem<ListEntry>>(
     ({ item: entry }) =>
       typeof entry === "string" ? (
-        <Heading variant="captionBold" style={styles.heading}>
-          {entry}
-        </Heading>
+        <GroupHeading title={entry} />
       ) : (
         <SwipeableItemRow item={entry} today={today} />
       ),
@@ -67,6 +63,15 @@ export const PantryList = memo(function PantryList({
         data={entries}
         keyExtractor={getEntryKey}
         renderItem={renderEntry}
+        // A header and not an entry, which would change the index of every row.
+        ListHeaderComponent={
+          addedItem && (
+            <View>
+              <GroupHeading title="Just added" />
+              <SwipeableItemRow key={addedItem.id} item={addedItem} today={today} />
+            </View>
+          )
+        }
         initialNumToRender={INITIAL_ENTRY_COUNT}
         maxToRenderPerBatch={ENTRIES_PER_BATCH}
         windowSize={WINDOW_SCREEN_COUNT}
@@ -76,6 +81,14 @@ export const PantryList = memo(function PantryList({
     </GestureHandlerRootView>
   );
 });
+
+function GroupHeading({ title }: { title: string }) {
+  return (
+    <Heading variant="captionBold" style={styles.heading}>
+      {title}
+    </Heading>
+  );
+}
 
 function getEntryKey(entry: ListEntry): string {
   return typeof entry === "string" ? entry : entry.id;
