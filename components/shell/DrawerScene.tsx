@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 
 import { PausableKitchen } from "@/context/PausableKitchen";
 import { useIsDrawerRouteSelected } from "@/hooks/useIsDrawerRouteSelected";
@@ -9,8 +9,13 @@ const RETAINED_ROUTE_NAMES = ["index", "pantry"];
 /** Pauses or unmounts a drawer screen while another one is selected. */
 export function DrawerScene({ routeName, children }: { routeName: string; children: ReactNode }) {
   const isSelected = useIsDrawerRouteSelected(routeName);
-  if (RETAINED_ROUTE_NAMES.includes(routeName)) {
-    return <PausableKitchen isPaused={!isSelected}>{children}</PausableKitchen>;
-  }
-  return isSelected ? children : null;
+  // Deferred, so that a preloaded screen mounts in a render that a tap can interrupt.
+  const canMountHidden = useDeferredValue(true, isSelected);
+
+  if (!RETAINED_ROUTE_NAMES.includes(routeName)) return isSelected ? children : null;
+  return (
+    <PausableKitchen isPaused={!isSelected}>
+      {(isSelected || canMountHidden) && children}
+    </PausableKitchen>
+  );
 }
