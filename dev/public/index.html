@@ -31,6 +31,14 @@
       body {
         margin: 0;
         overflow: hidden;
+        color: #004080;
+        background: #c1e0ec;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          color: #fff;
+          background: #1a1a1a;
+        }
       }
       #root {
         display: flex;
