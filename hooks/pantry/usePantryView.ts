@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from "react";
 
 import { useKitchen } from "@/context/KitchenContext";
+import { findItem } from "@/domain/pantry";
 import { filterItems, type PantryFilter } from "@/domain/pantryGroups";
 
 import { useIsDrawerRouteSelected } from "../useIsDrawerRouteSelected";
@@ -17,13 +18,16 @@ export function usePantryView() {
   const isSelected = useIsDrawerRouteSelected("pantry");
   const [wasSelected, setWasSelected] = useState(isSelected);
   const [view, setView] = useState(DEFAULT_VIEW);
-  const { location, query } = view;
+  const { location, query, addedItemId } = view;
+  const addedItem = useKitchen((kitchen) =>
+    addedItemId === null ? undefined : findItem(kitchen, addedItemId),
+  );
   const matchingItems = useMemo(
     () => filterItems(items, { location, query }),
     [items, location, query],
   );
   const resetView = useCallback(
-    (addedItemId: string | null = null) => setView({ ...DEFAULT_VIEW, addedItemId }),
+    (itemId: string | null = null) => setView({ ...DEFAULT_VIEW, addedItemId: itemId }),
     [],
   );
   const setFilter = useCallback(
@@ -41,7 +45,7 @@ export function usePantryView() {
     isEmpty: items.length === 0,
     view,
     matchingItems,
-    addedItem: items.findLast((item) => item.id === view.addedItemId),
+    addedItem,
     setFilter,
     resetView,
   };

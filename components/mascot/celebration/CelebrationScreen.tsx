@@ -20,19 +20,15 @@ export function CelebrationScreen() {
 
   useFocusEffect(
     useCallback(() => {
-      const timer = setTimeout(returnToHome, meal ? END_MS : 0);
+      const timer = setTimeout(returnHome, meal ? END_MS : 0);
       return () => clearTimeout(timer);
     }, [meal]),
   );
 
   if (!meal) return null;
   return (
-    <Screen footer={<Button label="Skip" variant="text" onPress={returnToHome} />}>
+    <Screen footer={<Button label="Skip" variant="text" onPress={returnHome} />}>
       <FeedingScene meal={meal} />
     </Screen>
   );
-}
-
-function returnToHome() {
-  returnHome();
 }
