@@ -9,6 +9,8 @@ import { lazy } from "react";
 const launchRoutes = require.context("../../app", true, /(_layout|not-found|index|consent)\.tsx$/);
 const lazyRoutes = require.context("../../app", true, /\.tsx$/, "lazy");
 
+// `allRoutes` and `lazyRoutes` share every route, so Expo moves them to the common chunk, which
+// loads with the page. No screen then needs the network to open.
 let loadedRoutes = launchRoutes;
 void import("./allRoutes").then(({ allRoutes }) => (loadedRoutes = allRoutes));
 
